@@ -1,0 +1,20 @@
+import type { RecordRef } from '../time/stamp';
+import type { LiftSet } from './workout.types';
+
+export interface DraftSet extends LiftSet {
+  id: string;
+}
+
+export interface DraftExercise {
+  id: string;
+  exerciseId: string;
+  sets: DraftSet[];
+}
+
+/** A workout in the editor. */
+export interface WorkoutDraft extends RecordRef {
+  templateId: string | null;
+  notes: string;
+  lastTickAt: number | null;
+  exercises: DraftExercise[];
+}

@@ -1,0 +1,12 @@
+import type { RecordRef } from '../time/stamp';
+import type { Pause, RunType } from './run.types';
+
+/** The run being recorded, apart from its fixes. */
+export interface Recording extends RecordRef {
+  /** The pauses that have ended. */
+  pauses: Pause[];
+  /** When the current pause began, or null while the clock runs. */
+  pausedAt: number | null;
+  type: RunType;
+  notes: string;
+}

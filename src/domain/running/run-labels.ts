@@ -1,0 +1,28 @@
+import type { Effort } from './efforts';
+import type { RunType, StandardDistance } from './run.types';
+
+export const RUN_TYPE_LABELS: Record<RunType, string> = {
+  easy: 'Easy',
+  tempo: 'Tempo',
+  intervals: 'Intervals',
+  race: 'Race'
+};
+
+export const DISTANCE_LABELS: Record<StandardDistance, string> = {
+  1000: '1 km',
+  5000: '5 km',
+  10000: '10 km',
+  21097.5: 'Half marathon',
+  42195: 'Marathon'
+};
+
+/** How an effort was worked out, such as "GPS stretch · spans pauses". */
+export function describeEffort(effort: Effort): string {
+  return [
+    effort.startM === null ? 'from average pace' : 'GPS stretch',
+    effort.treadmill && 'treadmill',
+    effort.spansPauses && 'spans pauses'
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
