@@ -8,6 +8,6 @@ let holds = 0;
 export function keepAwake(): () => void {
   // A tag for each hold, so that releasing one does not end another.
   const tag = `chalkmile-${++holds}`;
-  const held = settle(activateKeepAwakeAsync(tag));
-  return () => void settle(held.then(() => deactivateKeepAwake(tag)));
+  void settle(activateKeepAwakeAsync(tag));
+  return () => void settle(deactivateKeepAwake(tag));
 }
