@@ -1,4 +1,9 @@
-import { createMMKV, deleteMMKV, type MMKV } from 'react-native-mmkv';
+import {
+  createMMKV,
+  deleteMMKV,
+  existsMMKV,
+  type MMKV
+} from 'react-native-mmkv';
 
 import type { KeyValueStore, StoreProvider } from '@/services/key-value-store';
 
@@ -36,7 +41,9 @@ export function createMmkvStores(): StoreProvider {
       if (opened.has(name)) {
         throw new Error(`"${name}" is open, so it cannot be destroyed.`);
       }
-      deleteMMKV(name);
+      if (!deleteMMKV(name) && existsMMKV(name)) {
+        throw new Error(`MMKV could not destroy "${name}".`);
+      }
     }
   };
 }

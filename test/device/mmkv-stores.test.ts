@@ -1,9 +1,10 @@
-import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV, existsMMKV } from 'react-native-mmkv';
 
 import { createMmkvStores } from '@/device/mmkv-stores';
 
 jest.mock('react-native-mmkv', () => ({
   deleteMMKV: jest.fn(() => true),
+  existsMMKV: jest.fn(),
   createMMKV: jest.fn(() => {
     const values = new Map();
     return {
@@ -70,4 +71,11 @@ it('destroys a retired instance without opening it', () => {
 it('refuses to destroy an open instance', () => {
   expect(() => stores.destroy('live')).toThrow('is open');
   expect(deleteMMKV).not.toHaveBeenCalled();
+});
+
+it('throws only when files that it could not destroy are still there', () => {
+  deleteMMKV.mockReturnValueOnce(false).mockReturnValueOnce(false);
+  existsMMKV.mockImplementation(name => name === 'stuck');
+  expect(() => stores.destroy('never-written')).not.toThrow();
+  expect(() => stores.destroy('stuck')).toThrow('could not destroy "stuck"');
 });
