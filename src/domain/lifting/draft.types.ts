@@ -1,8 +1,12 @@
 import type { RecordRef } from '../time/stamp';
 import type { LiftSet } from './workout.types';
 
+export type SetField = 'weightKg' | 'reps' | 'durationSec';
+
 export interface DraftSet extends LiftSet {
   id: string;
+  /** Typed text that is no valid value, kept until the user corrects it. */
+  refused?: Partial<Record<SetField, string>>;
 }
 
 export interface DraftExercise {

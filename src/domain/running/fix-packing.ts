@@ -1,3 +1,4 @@
+import { parseJson } from '@/lib/json';
 import type { Fix } from './run.types';
 
 const PER_DEGREE = 1e7;
@@ -63,12 +64,8 @@ export function unpackFixes(packed: string): Fix[] {
 /** Whether the text is whole fixes that all lie on the globe. */
 export function isPackedFixes(packed: string): boolean {
   if (/[^-\d,]/.test(packed)) return false;
-  let deltas: number[];
-  try {
-    deltas = JSON.parse(`[${packed}]`);
-  } catch {
-    return false;
-  }
+  const deltas = parseJson(`[${packed}]`);
+  if (!Array.isArray(deltas)) return false;
   let lat = 0;
   let lon = 0;
   for (let i = 0; i < deltas.length; i += FIELDS) {

@@ -1,0 +1,39 @@
+/** Appends to the list under a key, starting the list if need be. */
+export function addTo<K, V>(lists: Map<K, V[]>, key: K, value: V): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
+}
+
+export function groupBy<K, V>(
+  items: readonly V[],
+  keyOf: (item: V) => K
+): Map<K, V[]> {
+  const groups = new Map<K, V[]>();
+  for (const item of items) addTo(groups, keyOf(item), item);
+  return groups;
+}
+
+/** A copy with one item moved to another position. */
+export function moveItem<T>(
+  items: readonly T[],
+  from: number,
+  to: number
+): T[] {
+  const moved = [...items];
+  moved.splice(to, 0, ...moved.splice(from, 1));
+  return moved;
+}
+
+/** A copy with the item of that id changed. The others keep their identity. */
+export function updateById<T extends { id: string }>(
+  items: readonly T[],
+  id: string,
+  update: (item: T) => T
+): T[] {
+  return items.map(item => (item.id === id ? update(item) : item));
+}
+
+export function insertAt<T>(items: readonly T[], index: number, item: T): T[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}
