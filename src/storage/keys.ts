@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { NOTICES } from '@/domain/notices';
+import {
+  bestsSchema,
+  effortSchema,
+  sessionSchema
+} from './schemas/derived.schemas';
+import { id } from './schemas/field.schemas';
+import {
+  draftSchema,
+  exerciseSchema,
+  templateSchema,
+  workoutSchema
+} from './schemas/lifting.schemas';
+import {
+  measurementSchema,
+  noteSchema,
+  setAsideSchema,
+  settingsSchema
+} from './schemas/personal.schemas';
+import {
+  packedFixes,
+  recordingSchema,
+  routeSchema,
+  runSchema
+} from './schemas/running.schemas';
+
+/** A key is `type` or `type:part`, and its value is JSON of that type. */
+export const SCHEMAS = {
+  draft: draftSchema,
+  recording: recordingSchema,
+  fixes: packedFixes,
+
+  settings: settingsSchema,
+  exercises: z.array(exerciseSchema),
+  hidden: z.array(z.object({ id })),
+  templates: z.array(templateSchema),
+  measurements: z.array(measurementSchema),
+  notes: z.array(noteSchema),
+  workouts: z.array(workoutSchema),
+  runs: z.array(runSchema),
+  setAside: z.array(setAsideSchema),
+  notices: z.array(z.enum(NOTICES)),
+
+  sessions: z.array(sessionSchema),
+  efforts: z.array(effortSchema),
+  bests: bestsSchema,
+  stale: z.literal(true),
+
+  route: routeSchema
+};
+
+export type KeyType = keyof typeof SCHEMAS;
+export type Stored = { [Type in KeyType]: z.infer<(typeof SCHEMAS)[Type]> };
+
+/** One instance of a generation. */
+export type Area = 'live' | 'records' | `routes-${string}`;
+
+/** A typed value to store under a key. Undefined removes the key. */
+export interface Put {
+  key: string;
+  value: unknown;
+}
+
+export function keyOf(type: KeyType, part = ''): string {
+  return part ? `${type}:${part}` : type;
+}
+
+export function put<Type extends KeyType>(
+  type: Type,
+  part: string,
+  value: Stored[Type] | undefined
+): Put {
+  return { key: keyOf(type, part), value };
+}
+
+export function typeOf(key: string): KeyType {
+  return key.split(':', 1)[0] as KeyType;
+}
+
+/** A route's part is `year:runId`. */
+export function areaOf(key: string): Area {
+  const [type, year] = key.split(':', 2);
+  if (type === 'route') return `routes-${year}`;
+  return type === 'draft' || type === 'recording' || type === 'fixes'
+    ? 'live'
+    : 'records';
+}
+
+/** Whether a key can be worked out again from workouts and runs. */
+export function isDerived(key: string): boolean {
+  const type = typeOf(key);
+  return type === 'sessions' || type === 'efforts' || type === 'bests';
+}
