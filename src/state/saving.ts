@@ -1,0 +1,57 @@
+import type { Change } from '@/storage/change';
+import type { App } from './app.types';
+import { showToast } from './toast.actions';
+
+/** `retry` is for a change that is already on screen and only needs writing. */
+export function reportSaveFailure(app: App, retry?: () => boolean): void {
+  showToast(app, {
+    id: 'save-failed',
+    message: "Couldn't save — try again",
+    failure: true,
+    action: retry && { label: 'Retry', run: retry }
+  });
+}
+
+/** Runs a write, and tells the user if it fails. Returns whether it worked. */
+export function attempt(
+  app: App,
+  write: () => void,
+  retry?: () => boolean
+): boolean {
+  try {
+    write();
+    return true;
+  } catch {
+    reportSaveFailure(app, retry);
+    return false;
+  }
+}
+
+export function saveChange(app: App, change: Change): boolean {
+  return attempt(app, () => app.log.change(change));
+}
+
+/** Deletes records at once, with a toast that can put them back as they were. */
+export function deleteWithUndo(
+  app: App,
+  message: string,
+  records: NonNullable<Change['remove']>
+): boolean {
+  const routes = new Map(
+    (records.runs ?? []).flatMap(run => {
+      const route = run.measured && app.log.route(run);
+      return route ? [[run.id, route] as const] : [];
+    })
+  );
+  if (!saveChange(app, { remove: records })) return false;
+  const ids = Object.values(records).flatMap(list => list.map(({ id }) => id));
+  showToast(app, {
+    id: `deleted:${ids.join()}`,
+    message,
+    action: {
+      label: 'Undo',
+      run: () => saveChange(app, { save: records, routes })
+    }
+  });
+  return true;
+}
