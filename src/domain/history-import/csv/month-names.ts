@@ -1,0 +1,34 @@
+import { foldText } from '@/lib/text-search';
+import { memoised } from '../text';
+import { MONTH_NAMES } from './month-names.data';
+
+/** Each month's spellings. */
+type Language = string[][];
+
+function monthsIn(language: Language, word: string): number[] {
+  const where = (fits: (name: string) => boolean): number[] =>
+    language.flatMap((names, i) => (names.some(fits) ? i + 1 : []));
+  const exact = where(name => name === word);
+  return exact.length > 0 || word.length < 3
+    ? exact
+    : where(name => name.startsWith(word));
+}
+
+/**
+ * Gives the months, 1 to 12, that one of a file's folded month words can mean.
+ * "lip" is July in Polish and June in Croatian, so its other words decide.
+ */
+export function monthReader(words: string[]): (word: string) => number[] {
+  const all = Object.values(MONTH_NAMES).map(names =>
+    foldText(names)
+      .split(' ')
+      .map(month => month.split('/'))
+  );
+  const fitting = all.filter(language =>
+    words.every(word => monthsIn(language, word).length > 0)
+  );
+  const languages = fitting.length > 0 ? fitting : all;
+  return memoised(word => [
+    ...new Set(languages.flatMap(language => monthsIn(language, word)))
+  ]);
+}

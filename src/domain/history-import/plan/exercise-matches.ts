@@ -1,0 +1,99 @@
+import type { Exercise } from '@/domain/exercises/exercise.types';
+import { MAX_LENGTH } from '@/domain/limits';
+import type { Pacer } from '@/lib/pacer';
+import { sameBuiltIn } from '../names/built-in-names';
+import { forEachPaced, ROWS_PER_STEP, stageOf } from '../pacing';
+import type { SourceRow } from '../source.types';
+import { digest, oneLine, shorten } from '../text';
+import { customExercise, type Usage } from './custom-exercise';
+import type { ExerciseMatch } from './plan.types';
+import type { Planning } from './planning';
+
+const isTimed = (row: SourceRow): boolean => !row.reps && row.seconds !== 0;
+
+function keyOf(name: string, timed: boolean): string {
+  return `${timed ? 'time' : 'reps'}:${name.toLowerCase()}`;
+}
+
+export function matchKey(row: SourceRow): string {
+  return keyOf(row.exercise, isTimed(row));
+}
+
+/** Whether an exercise can hold timed sets, or else sets with reps. */
+export function canHold(exercise: Exercise, timed: boolean): boolean {
+  return !exercise.deleted && (exercise.kind === 'time') === timed;
+}
+
+/** Two long names that begin alike must not become one exercise. */
+function fitName(name: string): string {
+  return name.length > MAX_LENGTH.name
+    ? `${shorten(name, MAX_LENGTH.name - 5)} ${digest(name.toLowerCase(), 4)}`
+    : name;
+}
+
+/**
+ * Finds each name its exercise: the user's choice, their own exercise of that
+ * name, the same built-in, or else a new custom exercise.
+ */
+export async function matchExercises(
+  rows: SourceRow[],
+  library: readonly Exercise[],
+  planning: Planning,
+  pacer: Pacer
+): Promise<Map<string, ExerciseMatch>> {
+  const usages = new Map<string, Usage>();
+  await forEachPaced(rows, ROWS_PER_STEP, stageOf(pacer, 0, 0.5), row => {
+    const key = matchKey(row);
+    const weighted = row.weight > 0;
+    const usage = usages.get(key);
+    if (usage) usage.weighted ||= weighted;
+    else
+      usages.set(key, {
+        name: row.exercise,
+        group: row.group,
+        timed: isTimed(row),
+        weighted
+      });
+  });
+
+  const byId = new Map(library.map(exercise => [exercise.id, exercise]));
+  const byName = new Map(
+    library
+      .filter(exercise => !exercise.deleted)
+      .map(each => [keyOf(oneLine(each.name), each.kind === 'time'), each])
+  );
+
+  function exerciseFor(
+    key: string,
+    usage: Usage
+  ): Pick<ExerciseMatch, 'exercise' | 'by'> {
+    const { name, timed } = usage;
+    const chosen = byId.get(planning.choices.exerciseIds[key] ?? '');
+    if (chosen && canHold(chosen, timed))
+      return { exercise: chosen, by: 'choice' };
+
+    const plain = fitName(name);
+    const marked = fitName(`${name} (${timed ? 'timed' : 'reps'})`);
+    const named = [
+      byName.get(keyOf(plain, timed)),
+      sameBuiltIn(plain),
+      byName.get(keyOf(marked, timed))
+    ].find(exercise => exercise && canHold(exercise, timed));
+    if (named) return { exercise: named, by: 'name' };
+
+    const isTaken =
+      byName.has(keyOf(plain, !timed)) ||
+      (timed && usages.has(keyOf(name, false)));
+    return {
+      exercise: customExercise(isTaken ? marked : plain, usage, planning),
+      by: 'creation'
+    };
+  }
+
+  const matches = new Map<string, ExerciseMatch>();
+  await forEachPaced([...usages], 1, stageOf(pacer, 0.5, 1), ([key, usage]) => {
+    const { name, timed } = usage;
+    matches.set(key, { key, name, timed, sets: 0, ...exerciseFor(key, usage) });
+  });
+  return matches;
+}

@@ -1,0 +1,70 @@
+import { inRange, RANGES } from '@/domain/limits';
+import { toStored } from '@/domain/units/units';
+import type { Pacer } from '@/lib/pacer';
+import { isTreadmill } from '../names/activity-words';
+import { forEachPaced, ROWS_PER_STEP } from '../pacing';
+import { memoised } from '../text';
+import type { Findings } from './findings.types';
+import { writeFingerprint } from './fingerprint';
+import type { PlannedRun } from './plan.types';
+import { joinNotes, type Planning } from './planning';
+
+/** A GPS run for each new track, and a manual run for each new running row. */
+export async function planRuns(
+  { tracks, rowRuns }: Findings,
+  planning: Planning,
+  pacer: Pacer
+): Promise<PlannedRun[]> {
+  const { choices, questions, omissions, newId } = planning;
+  const onTreadmill = memoised(isTreadmill);
+  const planned: PlannedRun[] = [];
+  for (const { run, route, print, unusablePoints } of tracks) {
+    omissions.count('points', unusablePoints);
+    planned.push({
+      run: { ...run, fingerprint: writeFingerprint(print) },
+      route
+    });
+  }
+
+  await forEachPaced(rowRuns, ROWS_PER_STEP, pacer, found => {
+    const { sourceKey: key, fileName, session, row, print } = found;
+    const { exercise, distance, seconds } = row;
+    if (!row.distanceUnit) {
+      questions.ask({
+        topic: 'distanceUnits',
+        key,
+        fileName,
+        exercise,
+        largest: distance,
+        unit: null
+      });
+    }
+    // Until the user answers, the smaller unit keeps every row that could fit.
+    const unit = row.distanceUnit ?? choices.distanceUnits[key] ?? 'km';
+    const distanceM = toStored(distance, unit);
+    if (
+      !inRange(distanceM, RANGES.manualRunM) ||
+      !inRange(seconds, RANGES.manualRunSeconds)
+    ) {
+      omissions.count('runLimits');
+      return;
+    }
+    const sessionNotes = session.sets.length === 0 ? session.notes : [];
+    planned.push({
+      run: {
+        id: newId(),
+        startedAt: session.startedAt,
+        utcOffsetMin: session.utcOffsetMin,
+        durationSec: seconds,
+        distanceM,
+        type: 'easy',
+        treadmill: onTreadmill(exercise),
+        notes: joinNotes([session.title, ...sessionNotes, row.note], planning),
+        leftOutOfBests: false,
+        measured: null,
+        fingerprint: writeFingerprint(print)
+      }
+    });
+  });
+  return planned;
+}
