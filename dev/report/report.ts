@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/units/units';
 import { Refusal } from '@/lib/refusal';
 import { pickedFile } from '../stand-ins/memory-files';
+import { feedHistory } from './feed-history';
 import { HeadlessApp } from './headless-app';
 import { playLocationScript } from './location-script';
 import { summarise } from './summarise';
@@ -31,9 +32,7 @@ async function feed(
   const opening = (await content.slice(0, 1024).text()).trimStart()[0];
   phone.time = null;
   if (opening === '[') return playLocationScript(phone, await content.text());
-  throw new Refusal(
-    `${file.name} is not a location script (${JSON.stringify(options)}).`
-  );
+  return feedHistory(phone.app, file, options);
 }
 
 async function main(): Promise<void> {

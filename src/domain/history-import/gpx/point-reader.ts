@@ -1,4 +1,3 @@
-import { roundFix } from '@/domain/running/fix-packing';
 import type { Fix } from '@/domain/running/run.types';
 import { DAY_MS, existingDay, HOUR_MS, MINUTE_MS } from '@/domain/time/day';
 import { Refusal } from '@/lib/refusal';
@@ -56,6 +55,6 @@ export function pointReader(): (
     }
     // Some recorders write -1 for an accuracy that they do not know.
     const accuracyM = Math.max(0, numberIn(point.accuracy) || 0);
-    return { fix: roundFix({ t, lat, lon, accuracyM }), utcOffsetMin };
+    return { fix: { t, lat, lon, accuracyM }, utcOffsetMin };
   };
 }

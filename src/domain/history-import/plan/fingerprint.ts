@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@/domain/time/day';
+import { groupBy } from '@/lib/collections';
 import { roundTo, sumOf } from '@/lib/numbers';
 import type { Session, SourceRow, TrackSource } from '../source.types';
 import { digest } from '../text';
@@ -22,15 +23,8 @@ export interface Fingerprint {
 const setDigest = (row: SourceRow): string =>
   digest(`${Math.round(row.weight * 100)} ${row.reps} ${row.seconds}`, 4);
 
-export function addTo<T>(groups: Map<string, T[]>, key: string, item: T): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}
-
 function byExercise(rows: SourceRow[]): [name: string, rows: SourceRow[]][] {
-  const groups = new Map<string, SourceRow[]>();
-  for (const row of rows) addTo(groups, row.exercise.toLowerCase(), row);
+  const groups = groupBy(rows, row => row.exercise.toLowerCase());
   return [...groups].map(([name, group]) => [digest(name, 4), group]);
 }
 

@@ -1,6 +1,7 @@
 import { toStored } from '@/domain/units/units';
+import { addTo } from '@/lib/collections';
 import { sumOf } from '@/lib/numbers';
-import { addTo, type Fingerprint } from './fingerprint';
+import type { Fingerprint } from './fingerprint';
 
 const DAY_MIN = 24 * 60;
 /** Spans nearly any two time zones, and stops short of tomorrow's repeat. */

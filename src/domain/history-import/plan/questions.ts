@@ -7,6 +7,16 @@ export const NO_CHOICES: ImportChoices = {
   exerciseIds: {}
 };
 
+/** The choices with one answer given, or taken back with undefined. */
+export function withChoice<Topic extends keyof ImportChoices>(
+  choices: ImportChoices,
+  topic: Topic,
+  key: string,
+  answer: ImportChoices[Topic][string]
+): ImportChoices {
+  return { ...choices, [topic]: { ...choices[topic], [key]: answer } };
+}
+
 /** The first question without an answer, as a message for the user. */
 export function openQuestion(
   questions: Question[],
