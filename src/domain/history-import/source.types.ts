@@ -14,6 +14,8 @@ export interface ImportContext {
 /** A set or a piece of cardio as the file has it. A blank amount is 0. */
 export interface SourceRow {
   exercise: string;
+  /** The `textKey` of the exercise. */
+  exerciseKey: string;
   /** The other app's group for the exercise, or empty. */
   group: string;
   weight: number;

@@ -1,3 +1,19 @@
+import { wordsOf } from '@/lib/text-search';
+
+/** Equal for texts that differ only in case, width or typographic marks. */
+export function textKey(text: string): string {
+  return oneLine(text)
+    .normalize('NFKC')
+    .replace(/[‐-―]/g, '-')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .toLowerCase();
+}
+
+export function plainWords(text: string): string[] {
+  return wordsOf(textKey(text));
+}
+
 /** Text on one line, without stray spaces or control characters. */
 export function oneLine(text: string): string {
   return text

@@ -11,6 +11,8 @@ export interface WallTime extends Pick<DateParts, 'second' | 'zone'> {
 }
 
 const ORDERS = ['ymd', 'dmy', 'mdy'];
+/** Spreadsheets count days from 1900 or from 1904, and do not say which. */
+const SERIAL_NUMBER = /^\s*\d{5}([.,]\d+)?\s*$/;
 const ADVICE =
   'Use the file as it was exported, or write its dates like 2024-07-31.';
 
@@ -69,7 +71,10 @@ export async function dateReader(
       parts ? readings(parts).filter(each => each !== null) : []
     );
     if (!parts || day === undefined) {
-      throw new CellError(cell, 'date', `cannot be read. ${ADVICE}`);
+      const problem = SERIAL_NUMBER.test(cell)
+        ? 'a spreadsheet has turned into a number'
+        : 'cannot be read';
+      throw new CellError(cell, 'date', `${problem}. ${ADVICE}`);
     }
     if (other !== undefined) {
       throw new CellError(

@@ -1,6 +1,6 @@
 import { Refusal } from '@/lib/refusal';
-import { wordsOf } from '@/lib/text-search';
 import type { LiftingApp } from '../source.types';
+import { plainWords } from '../text';
 import {
   COLUMN_NAMES,
   FIELDS,
@@ -33,7 +33,7 @@ const APPS = (Object.keys(COLUMN_NAMES) as LiftingApp[]).map(app => ({
   fieldNamed: new Map(
     FIELDS.flatMap(field =>
       (COLUMN_NAMES[app][field] ?? []).map(
-        name => [wordsOf(name).join(''), field] as const
+        name => [plainWords(name).join(''), field] as const
       )
     )
   )
@@ -41,7 +41,7 @@ const APPS = (Object.keys(COLUMN_NAMES) as LiftingApp[]).map(app => ({
 
 /** Null if the row is no app's header. Refuses one that lacks a column. */
 export function layoutOf(header: string[], firstRow: string[]): Layout | null {
-  const names = header.map(cell => wordsOf(cell.normalize('NFKC')));
+  const names = header.map(plainWords);
   while (names.at(-1)?.length === 0) names.pop();
 
   const { app, columns, fields, known } = APPS.map(({ app, fieldNamed }) => {

@@ -1,6 +1,6 @@
 /**
- * Each language's twelve months. An abbreviation is listed, after a slash,
- * only where it is not simply the first three or more letters of a name.
+ * Each language's twelve months, English first. An abbreviation is listed,
+ * after a slash, only where it is not the first three or more letters of a name.
  */
 export const MONTH_NAMES: Record<string, string> = {
   en: 'january february march april may june july august september october november december',

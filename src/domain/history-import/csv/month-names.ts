@@ -27,7 +27,11 @@ export function monthReader(words: string[]): (word: string) => number[] {
   const fitting = all.filter(language =>
     words.every(word => monthsIn(language, word).length > 0)
   );
-  const languages = fitting.length > 0 ? fitting : all;
+  // No other language shortens a month to another's English abbreviation,
+  // although "mar" does begin the Finnish for November.
+  const [english] = all;
+  const candidates = fitting.includes(english) ? [english] : fitting;
+  const languages = candidates.length > 0 ? candidates : all;
   return memoised(word => [
     ...new Set(languages.flatMap(language => monthsIn(language, word)))
   ]);

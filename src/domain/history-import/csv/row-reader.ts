@@ -1,9 +1,8 @@
 import { RANGES } from '@/domain/limits';
 import { toShown } from '@/domain/units/units';
-import { wordsOf } from '@/lib/text-search';
 import { isRunning } from '../names/activity-words';
 import type { SourceRow } from '../source.types';
-import { memoised, oneLine } from '../text';
+import { memoised, oneLine, plainWords, textKey } from '../text';
 import { CellError } from './cell-error';
 import { readClockLength } from './duration-cells';
 import type { Layout } from './layout';
@@ -20,7 +19,7 @@ interface ReadRow {
 
 /** What a set's number, or the word in its place, says about the row. */
 function kindOfLabel(label: string): 'plain' | 'tag' | 'word' {
-  const word = wordsOf(label.normalize('NFKC')).join('').normalize('NFC');
+  const word = plainWords(label).join('').normalize('NFC');
   if (/^(\d|normal$|$)/.test(word)) return 'plain';
   return /^(.$|warm|drop|fail|热身)/.test(word) ? 'tag' : 'word';
 }
@@ -74,6 +73,7 @@ export function rowReader(
     'distance unit'
   );
   const nameIn = memoised(oneLine);
+  const keyIn = memoised(textKey);
   const labelIn = memoised(kindOfLabel);
   const running = memoised(isRunning);
 
@@ -106,6 +106,7 @@ export function rowReader(
       role: role(),
       row: {
         exercise,
+        exerciseKey: keyIn(exercise),
         group: cells[at.group] ?? '',
         weight,
         weightUnit: weight ? weightUnitIn(cells[at.weightUnit] ?? '') : null,

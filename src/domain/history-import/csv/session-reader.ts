@@ -6,7 +6,7 @@ import {
   type Stamp
 } from '@/domain/time/stamp';
 import type { ImportContext, Session } from '../source.types';
-import { oneLine } from '../text';
+import { oneLine, plainWords } from '../text';
 import type { WallTime } from './date-cells';
 import { readClockLength, readWordedLength } from './duration-cells';
 import type { Layout } from './layout';
@@ -68,7 +68,8 @@ export function sessionReader(
     const start =
       app === 'FitNotes' ? { ...written, second: null, zone: null } : written;
     const title = oneLine(cells[at.title] ?? '');
-    const key = `${wallMs(start)} ${parseInt(cells[at.workoutNumber], 10)} ${title}`;
+    const number = parseInt(cells[at.workoutNumber], 10);
+    const key = [wallMs(start), number, ...plainWords(title)].join();
     const session = sessions.get(key) ?? {
       ...stampOf(start, context),
       wallMinute: Math.floor(wallMs(start) / MINUTE_MS),

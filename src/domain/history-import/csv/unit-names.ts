@@ -1,5 +1,5 @@
 import type { DistanceUnit, WeightUnit } from '@/domain/units/units';
-import { wordsOf } from '@/lib/text-search';
+import { plainWords } from '../text';
 
 /** A file's distance unit, as so many to one of ours. */
 export interface DistanceScale {
@@ -21,7 +21,7 @@ const DISTANCES: [RegExp, DistanceScale][] = [
 ];
 
 function lookUp<T>(units: [RegExp, T][], text: string): T | null {
-  const name = wordsOf(text.normalize('NFKC')).join('');
+  const name = plainWords(text).join('');
   return units.find(([pattern]) => pattern.test(name))?.[1] ?? null;
 }
 

@@ -1,4 +1,5 @@
-import { foldText, wordsOf } from '@/lib/text-search';
+import { foldText } from '@/lib/text-search';
+import { plainWords } from '../text';
 
 /**
  * A test for any of some whole words, or for any of some parts of words in
@@ -8,7 +9,7 @@ function mentions(words: string, parts: string): (name: string) => boolean {
   const pattern = new RegExp(foldText(` (${words}) |${parts}`));
   return name =>
     pattern.test(
-      ` ${wordsOf(name.replace(/([a-z])([A-Z])/g, '$1 $2')).join(' ')} `
+      ` ${plainWords(name.replace(/([a-z])([A-Z])/g, '$1 $2')).join(' ')} `
     );
 }
 

@@ -1,4 +1,4 @@
-import { wordsOf } from '@/lib/text-search';
+import { plainWords } from '../text';
 
 const EQUIPMENT = new Set(
   'barbell dumbbell kettlebell cable machine smith ezbar trapbar band plate'.split(
@@ -57,7 +57,9 @@ export interface NameWords {
 }
 
 export function nameWords(name: string): NameWords {
-  const singular = wordsOf(name).map(word => word.replace(/(.[^s])s$/, '$1'));
+  const singular = plainWords(name).map(word =>
+    word.replace(/(.[^s])s$/, '$1')
+  );
   const text = SPELLINGS.reduce(
     (spelt, [from, to]) => spelt.replace(from, to),
     ` ${singular.join(' ')} `

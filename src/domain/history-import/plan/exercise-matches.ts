@@ -4,19 +4,19 @@ import type { Pacer } from '@/lib/pacer';
 import { sameBuiltIn } from '../names/built-in-names';
 import { forEachPaced, ROWS_PER_STEP, stageOf } from '../pacing';
 import type { SourceRow } from '../source.types';
-import { digest, oneLine, shorten } from '../text';
+import { digest, shorten, textKey } from '../text';
 import { customExercise, type Usage } from './custom-exercise';
 import type { ExerciseMatch } from './plan.types';
 import type { Planning } from './planning';
 
 const isTimed = (row: SourceRow): boolean => !row.reps && row.seconds !== 0;
 
-function keyOf(name: string, timed: boolean): string {
-  return `${timed ? 'time' : 'reps'}:${name.toLowerCase()}`;
-}
+const measure = (timed: boolean): string => (timed ? 'time:' : 'reps:');
+const keyOf = (name: string, timed: boolean): string =>
+  measure(timed) + textKey(name);
 
 export function matchKey(row: SourceRow): string {
-  return keyOf(row.exercise, isTimed(row));
+  return measure(isTimed(row)) + row.exerciseKey;
 }
 
 /** Whether an exercise can hold timed sets, or else sets with reps. */
@@ -27,7 +27,7 @@ export function canHold(exercise: Exercise, timed: boolean): boolean {
 /** Two long names that begin alike must not become one exercise. */
 function fitName(name: string): string {
   return name.length > MAX_LENGTH.name
-    ? `${shorten(name, MAX_LENGTH.name - 5)} ${digest(name.toLowerCase(), 4)}`
+    ? `${shorten(name, MAX_LENGTH.name - 5)} ${digest(textKey(name), 4)}`
     : name;
 }
 
@@ -60,7 +60,7 @@ export async function matchExercises(
   const byName = new Map(
     library
       .filter(exercise => !exercise.deleted)
-      .map(each => [keyOf(oneLine(each.name), each.kind === 'time'), each])
+      .map(each => [keyOf(each.name, each.kind === 'time'), each])
   );
 
   function exerciseFor(

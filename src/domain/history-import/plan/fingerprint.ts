@@ -24,7 +24,7 @@ const setDigest = (row: SourceRow): string =>
   digest(`${Math.round(row.weight * 100)} ${row.reps} ${row.seconds}`, 4);
 
 function byExercise(rows: SourceRow[]): [name: string, rows: SourceRow[]][] {
-  const groups = groupBy(rows, row => row.exercise.toLowerCase());
+  const groups = groupBy(rows, row => row.exerciseKey);
   return [...groups].map(([name, group]) => [digest(name, 4), group]);
 }
 

@@ -1,8 +1,17 @@
+import { format } from 'date-fns/format';
 import { MONTH_NAMES } from '@/domain/history-import/csv/month-names.data';
 import { fitNotesDay, strong } from '../../../fixtures/history/history-files';
 import { zone } from '../../../support/zones';
 import { planFiles, refusalOf, wallTime } from '../plan-files';
 
+const DAYS = Array.from(
+  { length: 12 },
+  (_, month) => new Date(2024, month, 3, 7, 30)
+);
+const localeOf = language =>
+  Object.values(
+    jest.requireActual(`date-fns/locale/${language.replace('en', 'en-GB')}`)
+  )[0];
 const dated = (...dates) =>
   [
     strong(),
@@ -46,21 +55,29 @@ test('12 AM is midnight and 12 PM is noon', async () => {
 test.each(Object.keys(MONTH_NAMES))(
   'every month is read as date-fns writes it in %s',
   async language => {
-    const { format } = jest.requireActual('date-fns/format');
-    const [locale] = Object.values(
-      jest.requireActual(`date-fns/locale/${language.replace('en', 'en-GB')}`)
-    );
-    const days = Array.from(
-      { length: 12 },
-      (_, month) => new Date(2024, month, 3, 7, 30)
-    );
+    const locale = localeOf(language);
     for (const pattern of ['d MMM yyyy, HH:mm', 'd MMMM yyyy, HH:mm']) {
       expect(
-        await startsOf(...days.map(day => format(day, pattern, { locale })))
-      ).toEqual(days.map(day => format(day, 'yyyy-MM-dd HH:mm')));
+        await startsOf(...DAYS.map(day => format(day, pattern, { locale })))
+      ).toEqual(DAYS.map(day => format(day, 'yyyy-MM-dd HH:mm')));
     }
   }
 );
+
+test('one month alone is enough, except where two languages share its name', async () => {
+  const refused = new Set();
+  for (const language of Object.keys(MONTH_NAMES)) {
+    for (const day of DAYS) {
+      const date = format(day, 'd MMM yyyy, HH:mm', {
+        locale: localeOf(language)
+      });
+      const [start] = await startsOf(date);
+      if (start) expect(start).toBe(format(day, 'yyyy-MM-dd HH:mm'));
+      else refused.add(date.split(' ')[1]);
+    }
+  }
+  expect(refused).toEqual(new Set(['lip', 'lis', 'srp']));
+});
 
 test('a month name that two languages share is settled by the others', async () => {
   const july = '3 lip 2024, 10:00';

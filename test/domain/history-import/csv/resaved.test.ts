@@ -114,6 +114,15 @@ test.each([
   expect(await refusalOf(text)).toMatch(message);
 });
 
+test("a spreadsheet's corrections split no workout or exercise", async () => {
+  const text = strong(
+    "2024-03-04 18:00:00,Zercher's Half-Squat,60,5",
+    '2024-03-04 18:00:00,zercher’s half–squat,70,5'
+  );
+  const plan = await planFiles(text.replace('Day', 'DAY.'));
+  expect(plan.lines).toEqual([["Zercher's Half-Squat 60x5 70x5"]]);
+});
+
 test('a row of totals is skipped and counted', async () => {
   const plan = await planFiles(`${strong(SQUAT)}\nTotal,,,,,100,5,,`);
   expect(plan.lines).toEqual([['Squat 100x5']]);

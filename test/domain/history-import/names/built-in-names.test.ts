@@ -43,7 +43,13 @@ test.each([
   ['Dumbbell Curl', ['Bicep Curl (Dumbbell)', 'DB Biceps Curls']],
   ['Dumbbell Bench Press', ['Bench Press (Dumbbell)']],
   ['Smith Machine Squat', ['Squat (Smith Machine)']],
-  ['Close-Grip Bench Press', ['Bench Press - Close Grip (Barbell)']]
+  [
+    'Close-Grip Bench Press',
+    [
+      'Bench Press - Close Grip (Barbell)',
+      'Bench Press – Close Grip（Barbell）'
+    ]
+  ]
 ])('%s is found under other names', (name, others) => {
   expect(others.map(other => sameBuiltIn(other)?.name)).toEqual(
     others.map(() => name)
