@@ -37,3 +37,21 @@ export function updateById<T extends { id: string }>(
 export function insertAt<T>(items: readonly T[], index: number, item: T): T[] {
   return [...items.slice(0, index), item, ...items.slice(index)];
 }
+
+/** `Object.entries` that keeps the type of the keys. */
+export function entriesOf<K extends string, V>(
+  record: Partial<Record<K, V>>
+): [K, V][] {
+  return Object.entries(record) as [K, V][];
+}
+
+/** Works something out once for each object, which must never be mutated. */
+export function cachedPerObject<T extends object, R>(
+  compute: (object: T) => R
+): (object: T) => R {
+  const results = new WeakMap<T, R>();
+  return object => {
+    if (!results.has(object)) results.set(object, compute(object));
+    return results.get(object) as R;
+  };
+}

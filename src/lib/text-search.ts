@@ -1,15 +1,14 @@
-/** Lower case without accents, so that "Développé" equals "developpe". */
+/** Lower case without accents or apostrophes, so that "Développé" equals "developpe". */
 export function foldText(text: string): string {
   return text
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase();
 }
 
 /** The folded words of a text, split at spaces and punctuation. */
 export function wordsOf(text: string): string[] {
   return foldText(text)
-    .replace(/['’]/g, '')
     .split(/[\s!-/:-@[-`{-~]+/)
     .filter(Boolean);
 }

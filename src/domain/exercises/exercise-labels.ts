@@ -35,3 +35,7 @@ export const KIND_LABELS: Record<ExerciseKind, string> = {
   bodyweightReps: 'Bodyweight reps',
   time: 'Time'
 };
+
+export function listMuscles(muscles: readonly MuscleId[]): string {
+  return muscles.map(muscle => MUSCLE_LABELS[muscle]).join(', ');
+}

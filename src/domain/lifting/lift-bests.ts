@@ -21,7 +21,7 @@ export const VALUE_OF: Record<Metric, (peaks: Peaks) => number> = {
   longestHold: ({ holdSec }) => holdSec
 };
 
-const LIFT_OF: Record<Metric, (peaks: Peaks) => Lift | null> = {
+export const LIFT_OF: Record<Metric, (peaks: Peaks) => Lift | null> = {
   e1rm: ({ estimate }) => estimate,
   maxWeight: ({ top }) => top[0],
   mostReps: ({ top }) => top[top.length - 1],
@@ -95,4 +95,15 @@ export function standingOf(
     last: refOf(sessions[sessions.length - 1]),
     ...bestsOf(sessions)
   };
+}
+
+/** The bests that an exercise has so far, the leading one first. */
+export function marksOf(
+  bests: LiftBests | undefined,
+  kind: ExerciseKind
+): { metric: Metric; mark: Mark }[] {
+  return METRICS_BY_KIND[kind].flatMap(metric => {
+    const mark = bests?.[metric];
+    return mark ? { metric, mark } : [];
+  });
 }

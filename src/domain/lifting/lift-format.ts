@@ -3,9 +3,10 @@ import type { ExerciseKind } from '../exercises/exercise.types';
 import { formatDuration } from '../time/time-format';
 import { formatAmount, formatEstimate, formatLoad } from '../units/unit-format';
 import { toShown, toStored, type WeightUnit } from '../units/units';
-import type { Lift } from './estimate';
+import { estimateOneRepMax, MAX_ESTIMATE_REPS, type Lift } from './estimate';
 import type { Metric } from './lift-bests';
 import type { SetValues } from './set-fields';
+import type { LiftSet } from './workout.types';
 
 const METRIC_LABELS: Record<Metric, string> = {
   e1rm: 'Estimated 1RM',
@@ -90,4 +91,30 @@ export function formatLift(
   unit: WeightUnit
 ): string {
   return formatSet({ weightKg, reps, durationSec: null }, kind, unit);
+}
+
+/** A set's estimate, or why it has none. Blank where none is to be expected. */
+export function describeEstimate(
+  { done, weightKg, reps }: LiftSet,
+  kind: ExerciseKind,
+  unit: WeightUnit
+): string {
+  if (!done) return 'Not done';
+  if (kind === 'time' || (kind === 'bodyweightReps' && !weightKg)) return '';
+  const estimate = estimateOneRepMax(weightKg ?? 0, reps ?? 0);
+  if (estimate !== null) return `Est. ${formatEstimate(estimate, unit)}`;
+  if (!weightKg) return 'No estimate without weight';
+  return reps
+    ? `No estimate above ${MAX_ESTIMATE_REPS} reps`
+    : 'No estimate without a rep';
+}
+
+/** How an estimate follows from its set. */
+export function explainEstimate(
+  [weightKg, reps]: Lift,
+  unit: WeightUnit
+): string {
+  return reps === 1
+    ? 'A single is its own estimate'
+    : `Epley: ${formatAmount(weightKg, unit)} × (1 + ${reps} ÷ 30)`;
 }

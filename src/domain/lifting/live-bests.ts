@@ -1,35 +1,45 @@
 import type { ExerciseKind } from '../exercises/exercise.types';
 import { beats, estimateOneRepMax, MAX_ESTIMATE_REPS } from './estimate';
-import { METRICS_BY_KIND, VALUE_OF, type LiftBests } from './lift-bests';
+import {
+  LIFT_OF,
+  METRICS_BY_KIND,
+  VALUE_OF,
+  type LiftBests,
+  type Metric
+} from './lift-bests';
 import { peaksOf } from './session';
 import type { LiftSet } from './workout.types';
+
+/** The set that a metric's value among these sets comes from. */
+export function holderOf<T extends LiftSet>(
+  sets: readonly T[],
+  metric: Metric,
+  peaks = peaksOf(sets)
+): T | undefined {
+  const lift = LIFT_OF[metric](peaks);
+  return sets.find(
+    ({ done, weightKg, reps, durationSec }) =>
+      done &&
+      (lift
+        ? (weightKg ?? 0) === lift[0] && reps === lift[1]
+        : durationSec === peaks.holdSec)
+  );
+}
 
 /** Of one exercise's sets in a workout, those that hold a new best. */
 export function recordSets<T extends LiftSet>(
   sets: readonly T[],
   kind: ExerciseKind,
   before: LiftBests
-): Set<T> {
-  const holders = new Set<T>();
+): Set<T | undefined> {
   const peaks = peaksOf(sets);
-  for (const metric of METRICS_BY_KIND[kind]) {
-    const value = VALUE_OF[metric](peaks);
-    const best = before[metric];
-    if (!best || !beats(value, best.value)) continue;
-    const reaching = sets.filter(
-      set => !beats(value, VALUE_OF[metric](peaksOf([set])))
-    );
-    // Of equally heavy sets the one with more reps holds it, and the reverse.
-    const [top] = peaksOf(reaching).top;
-    const better =
-      metric !== 'e1rm' &&
-      top &&
-      reaching.find(
-        set => set.reps === top[1] && (set.weightKg ?? 0) === top[0]
-      );
-    holders.add(better || reaching[0]);
-  }
-  return holders;
+  return new Set(
+    METRICS_BY_KIND[kind]
+      .filter(metric =>
+        beats(VALUE_OF[metric](peaks), before[metric]?.value ?? Infinity)
+      )
+      .map(metric => holderOf(sets, metric, peaks))
+  );
 }
 
 /** The fewest reps at a weight that beat an estimate, if 12 or fewer do. */

@@ -42,9 +42,35 @@ export function effortsOf(run: Run): Effort[] {
   });
 }
 
-/** Fastest first, at whole seconds; the earlier run keeps a tie. */
+/** The efforts that a run puts forward for bests. */
+export function countedEffortsOf(run: Run): Effort[] {
+  return run.leftOutOfBests ? [] : effortsOf(run);
+}
+
+/** Times are compared as they are shown, at whole seconds. */
+export function secondsAhead(
+  a: Pick<Effort, 'seconds'>,
+  b: Pick<Effort, 'seconds'>
+): number {
+  return Math.round(b.seconds) - Math.round(a.seconds);
+}
+
+/** Fastest first. The earlier run keeps a tie. */
 export function compareEfforts(a: Effort, b: Effort): number {
-  return Math.round(a.seconds) - Math.round(b.seconds) || compareRefs(a, b);
+  return secondsAhead(b, a) || compareRefs(a, b);
+}
+
+/** The standard distance that a run falls short of by 1% or less. */
+export function nearMissOf(
+  distanceM: number
+): { distanceM: StandardDistance; shortM: number } | null {
+  const missed = STANDARD_DISTANCES.find(
+    standardM =>
+      !reaches(distanceM, standardM) && reaches(distanceM, standardM * 0.99)
+  );
+  return missed
+    ? { distanceM: missed, shortM: Math.max(1, Math.round(missed - distanceM)) }
+    : null;
 }
 
 export function fastestEffort(efforts: readonly Effort[]): Effort | null {

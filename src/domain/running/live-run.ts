@@ -3,8 +3,8 @@ import type { Fix } from './run.types';
 import { activeSeconds, TrackBuilder, type Timeline } from './track';
 
 const PACE_WINDOW_MS = 30_000;
-/** Less than this within the window is standing still. */
-const MIN_PACE_M = 10;
+/** A live pace over less than this is only GPS drift. */
+export const MIN_PACE_M = 10;
 
 /**
  * A recording with its fixes. `fixes` and `track` grow in place, so that a

@@ -26,3 +26,21 @@ export function describeEffort(effort: Effort): string {
     .filter(Boolean)
     .join(' · ');
 }
+
+/** Such as "15 m short of a half marathon". */
+export function describeNearMiss({
+  distanceM,
+  shortM
+}: {
+  distanceM: StandardDistance;
+  shortM: number;
+}): string {
+  const label = DISTANCE_LABELS[distanceM].toLowerCase();
+  return `${shortM} m short of ${label.endsWith('km') ? label : `a ${label}`}`;
+}
+
+export function runTitle({ type }: { type: RunType }): string {
+  return type === 'easy' || type === 'tempo'
+    ? `${RUN_TYPE_LABELS[type]} run`
+    : RUN_TYPE_LABELS[type];
+}

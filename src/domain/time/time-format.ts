@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { partsOfDay, type Day } from './day';
+import { dayOf, minuteOf, type Stamp } from './stamp';
 
 const DAY_STYLES = {
   /** 10 May 2026 */
@@ -13,7 +14,9 @@ const DAY_STYLES = {
   /** September 2026 */
   month: 'MMMM yyyy',
   /** Sep 2026 */
-  shortMonth: 'MMM yyyy'
+  shortMonth: 'MMM yyyy',
+  monthOnly: 'MMM',
+  year: 'yyyy'
 } as const;
 
 export function formatDay(
@@ -46,4 +49,14 @@ export function formatMinutes(seconds: number): string {
   const hours = Math.floor(total / 60);
   if (hours === 0) return `${total} min`;
   return total % 60 === 0 ? `${hours} h` : `${hours} h ${total % 60} min`;
+}
+
+/** Such as Sun 10 May 2026, 07:05. */
+export function formatStamp(stamp: Stamp): string {
+  return `${formatDay(dayOf(stamp), 'full')}, ${formatTimeOfDay(minuteOf(stamp))}`;
+}
+
+/** Such as 10 May 2026. */
+export function formatDateOf(stamp: Stamp): string {
+  return formatDay(dayOf(stamp));
 }

@@ -17,9 +17,14 @@ export function formatLoad(kg: number, unit: WeightUnit): string {
   return `${formatAmount(kg, unit)} ${unit}`;
 }
 
-/** Always one decimal, such as 119.0 kg. */
+/** Always one decimal and no unit, such as 119.0. */
+export function formatTenths(stored: number, unit: Unit): string {
+  return roundTo(toShown(stored, unit), 1).toFixed(1);
+}
+
+/** Such as 119.0 kg. */
 export function formatEstimate(kg: number, unit: WeightUnit): string {
-  return `${roundTo(toShown(kg, unit), 1).toFixed(1)} ${unit}`;
+  return `${formatTenths(kg, unit)} ${unit}`;
 }
 
 /** Such as 12,480 kg. */

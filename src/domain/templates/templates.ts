@@ -1,0 +1,47 @@
+import { peaksOf } from '../lifting/session';
+import type { Workout } from '../lifting/workout.types';
+import { MAX_LENGTH, RANGES } from '../limits';
+import type { Template, TemplateItem } from './template.types';
+
+const COPY = ' copy';
+
+/** Each exercise with its number of sets, and its best set as the target. */
+export function itemsOfWorkout(
+  workout: Workout,
+  newId: () => string
+): TemplateItem[] {
+  const { min, max } = RANGES.targetSets;
+  return workout.exercises.map(({ exerciseId, sets }) => {
+    const [weightKg, reps] = peaksOf(sets).top[0] ?? [];
+    return {
+      id: newId(),
+      exerciseId,
+      targetSets: Math.min(max, Math.max(min, sets.length)),
+      targetReps: reps ?? null,
+      targetWeightKg: weightKg || null
+    };
+  });
+}
+
+export function copyOfTemplate(
+  template: Template,
+  now: number,
+  newId: () => string
+): Template {
+  // Half of a surrogate pair may be left where the name is shortened.
+  const stem = template.name
+    .slice(0, MAX_LENGTH.name - COPY.length)
+    .replace(/[\ud800-\udbff]$/, '');
+  return {
+    id: newId(),
+    name: stem.trimEnd() + COPY,
+    items: template.items.map(item => ({ ...item, id: newId() })),
+    createdAt: now,
+    updatedAt: now
+  };
+}
+
+/** In the order they were made, which is usually that of the programme. */
+export function inListOrder(templates: readonly Template[]): Template[] {
+  return [...templates].sort((a, b) => a.createdAt - b.createdAt);
+}
