@@ -1,9 +1,15 @@
 import { existsSync, openAsBlob } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { DISTANCE_UNITS, WEIGHT_UNITS } from '@/domain/units/units';
 import { Refusal } from '@/lib/refusal';
+import {
+  exportBackup,
+  openBackup,
+  restoreBackup
+} from '@/state/backup.actions';
 import { pickedFile } from '../stand-ins/memory-files';
 import { feedHistory } from './feed-history';
 import { HeadlessApp } from './headless-app';
@@ -32,7 +38,9 @@ async function feed(
   const opening = (await content.slice(0, 1024).text()).trimStart()[0];
   phone.time = null;
   if (opening === '[') return playLocationScript(phone, await content.text());
-  return feedHistory(phone.app, file, options);
+  if (opening !== '{') return feedHistory(phone.app, file, options);
+  if (!(await restoreBackup(phone.app, await openBackup(file))))
+    throw new Refusal('The backup could not be stored.');
 }
 
 async function main(): Promise<void> {
@@ -45,6 +53,13 @@ async function main(): Promise<void> {
   if (!options || positionals.length === 0) throw new Refusal(USAGE);
   const phone = new HeadlessApp();
   for (const path of positionals) await feed(phone, path, options);
+  if (options.export) {
+    const name = await exportBackup(phone.app);
+    await writeFile(
+      options.export,
+      phone.services.files.exports.get(name) ?? []
+    );
+  }
   console.log(JSON.stringify(summarise(phone.app.log), null, 2));
 }
 

@@ -9,7 +9,7 @@ import {
   persistRecording,
   receiveFixes
 } from './recorder.actions';
-import { syncTracking } from './tracking.actions';
+import { keepAwakeWhileNeeded, stopTracking } from './tracking.actions';
 
 export function publishLog(app: App): void {
   app.logStore.setState({ log: { ...app.log } });
@@ -37,7 +37,9 @@ export function openApp(services: Services): App {
     toastStore: createStore(() => ({ toasts: [] }))
   } as App;
   services.location.onFixes(fixes => receiveFixes(app, fixes));
-  void syncTracking(app);
+  keepAwakeWhileNeeded(app);
+  // The location task outlives the app, and may have outlived its run.
+  if (!app.recorderStore.getState().run) void stopTracking(app);
   return app;
 }
 
@@ -49,6 +51,8 @@ export function launch(services: Services): Launch {
   try {
     return { app: openApp(services) };
   } catch (error) {
+    // Nothing could store its fixes.
+    services.location.stop().catch(() => {});
     return {
       failure: error instanceof NewerDataError ? 'newer-data' : 'unreadable'
     };

@@ -7,7 +7,7 @@ import type { Database } from '@/storage/database';
 import type { Log } from '@/storage/log';
 
 /** The log as screens see it. They change it only through actions. */
-export type LogView = Omit<Log, 'change' | 'live'>;
+export type LogView = Omit<Log, 'change' | 'dismissNotices' | 'live'>;
 
 export interface Toast {
   id: string;

@@ -9,6 +9,8 @@ import {
   type Mark,
   type Metric
 } from '@/domain/lifting/lift-bests';
+import { holderOf } from '@/domain/lifting/live-bests';
+import { doneSetsOf } from '@/domain/lifting/session';
 import type { LiftSet, Workout } from '@/domain/lifting/workout.types';
 import { compareRefs, type RecordRef } from '@/domain/time/stamp';
 import type { LogView } from './app.types';
@@ -23,8 +25,10 @@ export function standingFor(
 }
 
 /** Most recently trained first. */
-export function standingsByRecency(log: LogView): LiftStanding[] {
-  return [...log.liftStandings()].sort((a, b) => compareRefs(b.last, a.last));
+export function standingsByRecency(
+  standings: readonly LiftStanding[]
+): LiftStanding[] {
+  return [...standings].sort((a, b) => compareRefs(b.last, a.last));
 }
 
 /** What an exercise had come to before a workout. */
@@ -102,26 +106,18 @@ export function bestsHeldBy(log: LogView, workout: Workout): NewLiftBest[] {
   });
 }
 
-/** A workout's template name, or else its exercises. */
-export function workoutTitle(
+/** The sets of a saved workout that hold a best today. */
+export function recordSetsOf(
   log: LogView,
-  workout: Pick<Workout, 'templateId' | 'exercises'>
-): string {
-  const template =
-    workout.templateId &&
-    log.templates().find(({ id }) => id === workout.templateId);
-  return template
-    ? template.name
-    : exerciseNames(log, workout.exercises) || 'Workout';
-}
-
-export function exerciseNames(
-  log: LogView,
-  entries: readonly { exerciseId: string }[]
-): string {
-  return [
-    ...new Set(
-      entries.map(({ exerciseId }) => log.exercises.get(exerciseId).name)
-    )
-  ].join(', ');
+  workout: Workout
+): Set<LiftSet | undefined> {
+  return new Set(
+    workout.exercises.flatMap(({ exerciseId }) => {
+      const standing = standingFor(log, exerciseId);
+      const sets = doneSetsOf(workout.exercises, exerciseId);
+      return METRICS_BY_KIND[log.exercises.get(exerciseId).kind]
+        .filter(metric => standing?.[metric]?.id === workout.id)
+        .map(metric => holderOf(sets, metric));
+    })
+  );
 }

@@ -37,6 +37,11 @@ export function deleteWithUndo(
   message: string,
   records: NonNullable<Change['remove']>
 ): boolean {
+  const ids = Object.values(records).flatMap(list => list.map(({ id }) => id));
+  const toastId = `deleted:${ids.join()}`;
+  // A second tap must not replace the undo with one that has lost the route.
+  if (app.toastStore.getState().toasts.some(({ id }) => id === toastId))
+    return false;
   const routes = new Map(
     (records.runs ?? []).flatMap(run => {
       const route = run.measured && app.log.route(run);
@@ -44,9 +49,8 @@ export function deleteWithUndo(
     })
   );
   if (!saveChange(app, { remove: records })) return false;
-  const ids = Object.values(records).flatMap(list => list.map(({ id }) => id));
   showToast(app, {
-    id: `deleted:${ids.join()}`,
+    id: toastId,
     message,
     action: {
       label: 'Undo',

@@ -24,3 +24,9 @@ export function runToastAction(app: App, id: string): void {
   if (toast.action.run()) dismissToast(app, id);
   else showToast(app, toast);
 }
+
+/** Says why a form cannot be saved, where the field at fault may be out of view. */
+export function showProblem(app: App, message: string): false {
+  showToast(app, { id: 'problem', message, failure: true });
+  return false;
+}

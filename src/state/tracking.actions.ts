@@ -1,19 +1,44 @@
-import type { TrackingMode } from '@/services/location-source';
+import type { LocationAccess } from '@/services/location-source';
 import type { App } from './app.types';
 
-/** Returns whether fixes are now being delivered. */
-export async function startTracking(
+/** `failed` means that there is permission, but the GPS would not start. */
+export type Readiness = LocationAccess | 'failed';
+
+/** Starts in the best mode allowed, unless it is no longer `wanted` by then. */
+async function startTracking(
   app: App,
-  mode: TrackingMode
-): Promise<boolean> {
-  app.recorderStore.setState({ tracking: mode });
+  wanted: () => boolean
+): Promise<Readiness> {
+  const { location } = app.services;
   try {
-    await app.services.location.start(mode);
-    return true;
+    const tracking = (await location.hasBackgroundAccess())
+      ? 'background'
+      : 'foreground';
+    if (!wanted()) return 'granted';
+    app.recorderStore.setState({ tracking });
+    await location.start(tracking);
+    return 'granted';
   } catch {
     app.recorderStore.setState({ tracking: null });
-    return false;
+    return 'failed';
   }
+}
+
+/** Asks for permission where that is needed, and then starts tracking. */
+export async function prepareTracking(
+  app: App,
+  wanted: () => boolean
+): Promise<Readiness> {
+  const access = await app.services.location
+    .requestAccess()
+    .catch((): Readiness => 'failed');
+  return access === 'granted' ? startTracking(app, wanted) : access;
+}
+
+/** Carries on tracking a run in progress. It asks the user for nothing. */
+export async function resumeTracking(app: App): Promise<void> {
+  const running = (): boolean => app.recorderStore.getState().run !== null;
+  if (running()) await startTracking(app, running);
 }
 
 export async function stopTracking(app: App): Promise<void> {
@@ -22,15 +47,15 @@ export async function stopTracking(app: App): Promise<void> {
   await app.services.location.stop().catch(() => {});
 }
 
-/**
- * After a launch: carries on tracking a run in progress, or stops a task that
- * outlived its run. It asks the user for nothing.
- */
-export async function syncTracking(app: App): Promise<void> {
-  const running = (): boolean => app.recorderStore.getState().run !== null;
-  if (!running()) return stopTracking(app);
-  const always = await app.services.location
-    .hasBackgroundAccess()
-    .catch(() => false);
-  if (running()) await startTracking(app, always ? 'background' : 'foreground');
+/** With foreground permission only, a locked screen would stop the tracking. */
+export function keepAwakeWhileNeeded(app: App): void {
+  let release: (() => void) | null = null;
+  app.recorderStore.subscribe(({ run, tracking }) => {
+    if (run && tracking === 'foreground') {
+      release ??= app.services.keepAwake();
+    } else {
+      release?.();
+      release = null;
+    }
+  });
 }

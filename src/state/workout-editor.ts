@@ -17,7 +17,7 @@ import {
 import { insertAt, moveItem, updateById } from '@/lib/collections';
 import type { App } from './app.types';
 import { occurrenceOf, precedentOf } from './lifting.queries';
-import { dismissToast, showToast } from './toast.actions';
+import { dismissToast, showProblem, showToast } from './toast.actions';
 
 export type DraftStore = StoreApi<{ draft: WorkoutDraft | null }>;
 
@@ -175,13 +175,8 @@ export class WorkoutEditor {
       const row = sets.findIndex(set =>
         problemOf(set, kind, log.settings().weightUnit)
       );
-      if (row < 0) continue;
-      showToast(this.app, {
-        id: 'set-problem',
-        message: `Correct set ${row + 1} of ${name} first`,
-        failure: true
-      });
-      return false;
+      if (row >= 0)
+        return showProblem(this.app, `Correct set ${row + 1} of ${name} first`);
     }
     return true;
   }

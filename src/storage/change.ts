@@ -29,7 +29,6 @@ export interface Change {
   /** The id of a draft or a recording that ends with this change. */
   closeDraft?: string;
   closeRecording?: string;
-  dismissNotices?: boolean;
 }
 
 export interface Repositories {
@@ -96,7 +95,6 @@ export function planChange(
     derived.plan(workouts, runs),
     settings ? put('settings', '', settings) : [],
     closeDraft ? put('draft', closeDraft, undefined) : [],
-    closeRecording ? live.planCloseRecording(closeRecording) : [],
-    change.dismissNotices ? put('notices', '', undefined) : []
+    closeRecording ? live.planCloseRecording(closeRecording) : []
   ].flat();
 }

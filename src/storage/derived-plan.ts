@@ -2,7 +2,7 @@ import { standingOf } from '@/domain/lifting/lift-bests';
 import { sessionsOf, type Session } from '@/domain/lifting/session';
 import type { Workout } from '@/domain/lifting/workout.types';
 import {
-  effortsOf,
+  countedEffortsOf,
   fastestEffort,
   type Effort
 } from '@/domain/running/efforts';
@@ -29,9 +29,10 @@ export const NOTHING_DERIVED: DerivedState = {
   efforts: () => []
 };
 
-function countedEfforts(run: Run): Map<string, Effort> {
-  const efforts = run.leftOutOfBests ? [] : effortsOf(run);
-  return new Map(efforts.map(effort => [String(effort.distanceM), effort]));
+function effortsByDistance(run: Run): Map<string, Effort> {
+  return new Map(
+    countedEffortsOf(run).map(effort => [String(effort.distanceM), effort])
+  );
 }
 
 /** The new contents, in date order, of each series that an edit touches. */
@@ -70,7 +71,7 @@ export function planDerived(
   monthKeyCount: number
 ): Put[] {
   const sessions = editSeries(workouts, sessionsOf, state.sessions);
-  const efforts = editSeries(runs, countedEfforts, state.efforts);
+  const efforts = editSeries(runs, effortsByDistance, state.efforts);
   const bests = {
     monthKeyCount,
     lifts: state.bests.lifts.filter(

@@ -48,6 +48,7 @@ export class Journal {
 
   /** Either saves every write, or throws and saves none. */
   commit(writes: Write[]): void {
+    if (writes.length === 0) return;
     if (writes.length === 1 && this.pending.size === 0) {
       const area = this.apply(writes[0]);
       // A tick or a fix writes its own key and nothing more.

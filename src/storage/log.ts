@@ -14,6 +14,7 @@ import { DerivedRepository } from './derived.repository';
 import { ExerciseRepository } from './exercise.repository';
 import type { Generation } from './generation';
 import { HistoryRepository } from './history.repository';
+import { put } from './keys';
 import { LiveRepository } from './live.repository';
 import { Vault, type VaultOptions } from './vault';
 
@@ -38,6 +39,8 @@ export interface Log {
   /** One effort for each run that counts for bests, oldest first. */
   efforts(distanceM: StandardDistance): readonly Effort[];
   notices(): readonly Notice[];
+  /** Works even when nothing can be written, so that a notice never blocks the app. */
+  dismissNotices(): void;
   setAside(): RecordOf<'setAside'>[];
   /** Either makes the whole change, or throws and changes nothing. */
   change(change: Change): void;
@@ -67,6 +70,10 @@ export function openLog(generation: Generation, options: LogOptions): Log {
     runBests: () => derived.bests().runs.map(({ fastest }) => fastest),
     efforts: distanceM => derived.efforts(distanceM),
     notices: () => vault.read('notices') ?? [],
+    dismissNotices() {
+      vault.commitEventually([put('notices', '', undefined)]);
+      options.onChange();
+    },
     setAside: () => readAll(vault, 'setAside'),
     change(change) {
       vault.commit(planChange({ vault, derived, live }, change));
