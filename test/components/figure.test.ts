@@ -1,5 +1,5 @@
 import { MUSCLES } from '@/domain/exercises/exercise.types';
-import { FIGURE_SIZE, FIGURES, muscleAt } from '@/features/today/figure/figure';
+import { FIGURE_SIZE, FIGURES, muscleAt } from '@/components/figure/figure';
 
 const { width, height } = FIGURE_SIZE;
 const SIDES = ['front', 'back'];

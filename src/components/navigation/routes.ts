@@ -38,12 +38,14 @@ export type Routes = {
   RunDistance: { distanceM: StandardDistance };
 
   Library: undefined;
-  ExerciseEditor: { exerciseId: string } | undefined;
+  /** Edits a custom exercise, or starts a new one with a name. */
+  ExerciseEditor: { exerciseId: string } | { name: string };
 
   Templates: undefined;
-  TemplateEditor: { templateId: string } | { workout: RecordRef } | undefined;
+  /** Edits a template, or starts a new one, empty or from a workout. */
+  TemplateEditor: { templateId?: string; workout?: RecordRef } | undefined;
 
-  MeasurementEditor: { id: string; date: string } | undefined;
+  MeasurementEditor: { measurementId: string } | undefined;
 
   Notebook: undefined;
   NoteEditor: { noteId: string } | undefined;

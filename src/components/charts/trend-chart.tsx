@@ -1,0 +1,166 @@
+import { Circle, DashPathEffect, Path } from '@shopify/react-native-skia';
+import { memo, useMemo, type ReactNode } from 'react';
+import type { DayPoint } from '@/domain/time/daily-series';
+import type { WeekTotal } from '@/domain/time/weeks';
+import type { Palette } from '@/theme/palette';
+import { usePalette } from '@/theme/theme-scope';
+import { DateChart, type Plot } from './date-chart';
+import {
+  dotsPath,
+  linePath,
+  stepPath,
+  weekBarsPath,
+  type Position
+} from './shapes';
+import { valueTicks } from './ticks';
+import type { ValueAxis } from './value-axes';
+
+interface SeriesProps {
+  points: readonly DayPoint<unknown>[];
+  axis: ValueAxis;
+  /** Marks record days, and draws the best so far. */
+  showsRecords?: boolean;
+  /** Drawn behind the line, to a scale of their own. */
+  weeks?: readonly WeekTotal[];
+}
+
+/** With more points than this, a dot on each would hide the line. */
+const MAX_DOTTED = 45;
+
+// Skia draws in a tree of its own, which React's contexts do not reach.
+const Series = memo(function Series({
+  points,
+  axis,
+  showsRecords,
+  weeks,
+  x,
+  y,
+  bounds,
+  palette
+}: SeriesProps & Plot & { palette: Palette }) {
+  const positions = points.map(({ day, value }): Position => [
+    x(day),
+    y(axis.place(value))
+  ]);
+  const records = positions.filter((_, i) => points[i].record);
+  const dense = points.length > MAX_DOTTED;
+  const tallest = Math.max(1, ...(weeks ?? []).map(({ total }) => total));
+  const barTop = (total: number): number =>
+    bounds.bottom - (total / tallest) * (bounds.bottom - bounds.top) * 0.55;
+  const stroke = {
+    style: 'stroke',
+    strokeCap: 'round',
+    strokeJoin: 'round'
+  } as const;
+  return (
+    <>
+      {weeks && (
+        <Path
+          path={weekBarsPath(weeks, x, bounds.bottom, barTop)}
+          color={palette.quiet}
+          opacity={0.25}
+        />
+      )}
+      {showsRecords && (
+        <Path
+          path={stepPath(
+            [[positions[0][0], y(axis.place(points[0].best))], ...records],
+            positions[positions.length - 1][0]
+          )}
+          style="stroke"
+          strokeWidth={1}
+          color={palette.quiet}
+        >
+          <DashPathEffect intervals={[3, 3]} />
+        </Path>
+      )}
+      <Path
+        {...stroke}
+        path={linePath(positions)}
+        strokeWidth={points.length > 200 ? 1 : 2}
+        color={palette.accent}
+      />
+      {!dense && (
+        <Path
+          {...stroke}
+          path={dotsPath(positions)}
+          strokeWidth={6}
+          color={palette.accent}
+        />
+      )}
+      {showsRecords && (
+        <Path
+          {...stroke}
+          path={dotsPath(records)}
+          strokeWidth={dense ? 6 : 8}
+          color={palette.ink}
+        />
+      )}
+    </>
+  );
+});
+
+interface TrendChartProps extends SeriesProps {
+  summary: string;
+  selected: number;
+  onSelect: (index: number) => void;
+}
+
+/** Straight segments through one point a day. Takes at least one point. */
+export function TrendChart({
+  summary,
+  selected,
+  onSelect,
+  ...series
+}: TrendChartProps): ReactNode {
+  const palette = usePalette();
+  const { points, axis, showsRecords } = series;
+  const { days, ticks } = useMemo(() => {
+    const placed = points.map(({ value }) => axis.place(value));
+    if (showsRecords) placed.push(axis.place(points[0].best));
+    return {
+      days: points.map(({ day }) => day),
+      ticks: valueTicks(Math.min(...placed), Math.max(...placed), axis.kind)
+    };
+  }, [axis, points, showsRecords]);
+
+  return (
+    <DateChart
+      summary={summary}
+      height={200}
+      days={days}
+      margin={1}
+      ticks={ticks}
+      formatTick={axis.format}
+      selected={selected}
+      onSelect={onSelect}
+    >
+      {plot => {
+        const cx = plot.x(points[selected].day);
+        const cy = plot.y(axis.place(points[selected].value));
+        return (
+          <>
+            <Path
+              path={linePath([
+                [cx, plot.bounds.top],
+                [cx, plot.bounds.bottom]
+              ])}
+              style="stroke"
+              strokeWidth={1}
+              color={palette.border}
+            />
+            <Series {...series} {...plot} palette={palette} />
+            <Circle
+              cx={cx}
+              cy={cy}
+              r={6}
+              style="stroke"
+              strokeWidth={2}
+              color={palette.accent}
+            />
+          </>
+        );
+      }}
+    </DateChart>
+  );
+}

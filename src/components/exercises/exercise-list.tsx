@@ -1,0 +1,152 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import {
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode
+} from 'react';
+import { View } from 'react-native';
+import { CATEGORY_LABELS } from '@/domain/exercises/exercise-labels';
+import {
+  compareNames,
+  searchExercises
+} from '@/domain/exercises/exercise-search';
+import {
+  CATEGORIES,
+  type Category,
+  type Exercise
+} from '@/domain/exercises/exercise.types';
+import { standingsByRecency } from '@/state/lifting.queries';
+import { useLog } from '../hooks/use-log';
+import { useScrollReset } from '../hooks/use-scroll-reset';
+import { Button } from '../ui/button';
+import { Chip, ChipGroup } from '../ui/chips';
+import { EmptyState } from '../ui/empty-state';
+import { FLASH_LIST_PROPS } from '../ui/screen';
+import { SearchField } from '../ui/search-field';
+import { SectionHeading } from '../ui/section';
+
+const RECENT_COUNT = 8;
+
+interface ExerciseListProps {
+  /** The picker lists recent exercises first, and leaves hidden ones out. */
+  mode: 'library' | 'picker';
+  renderRow: (exercise: Exercise) => ReactElement;
+  /** Called with what was searched for and not found. */
+  onCreate: (name: string) => void;
+}
+
+const section = (
+  title: string,
+  exercises: Exercise[]
+): (string | Exercise)[] => (exercises.length > 0 ? [title, ...exercises] : []);
+
+export function ExerciseList({
+  mode,
+  renderRow,
+  onCreate
+}: ExerciseListProps): ReactNode {
+  const log = useLog();
+  const [typed, setTyped] = useState('');
+  const [category, setCategory] = useState<Category | null>(null);
+  const query = useDeferredValue(typed.trim());
+
+  const rows = useMemo(() => {
+    const recentIds = standingsByRecency(log.liftStandings()).map(
+      ({ exerciseId }) => exerciseId
+    );
+    const inGroup = log.exercises
+      .all()
+      .filter(
+        exercise =>
+          !exercise.deleted && (!category || exercise.category === category)
+      );
+    const found = query
+      ? searchExercises(inGroup, query, recentIds)
+      : inGroup.sort(compareNames);
+    const shown = found.filter(({ hidden }) => !hidden);
+    const title = query
+      ? 'Matches'
+      : category
+        ? CATEGORY_LABELS[category]
+        : 'All exercises';
+    if (mode === 'library')
+      return [
+        ...section(title, shown),
+        ...section(
+          'Hidden',
+          found.filter(({ hidden }) => hidden)
+        )
+      ];
+    const recent = query
+      ? []
+      : recentIds
+          .map(id => log.exercises.get(id))
+          .filter(exercise => shown.includes(exercise))
+          .slice(0, RECENT_COUNT);
+    return [
+      ...section('Recent', recent),
+      ...section(
+        title,
+        shown.filter(exercise => !recent.includes(exercise))
+      )
+    ];
+  }, [category, log, mode, query]);
+  const list = useScrollReset<string | Exercise>(`${category}:${query}`);
+
+  return (
+    <View className="flex-1">
+      <View className="gap-1 px-4 pt-2">
+        <SearchField
+          label="Search exercises"
+          value={typed}
+          onChange={setTyped}
+        />
+        <ChipGroup label="Group" scrolls>
+          <Chip
+            label="All"
+            selected={!category}
+            onPress={() => setCategory(null)}
+          />
+          {CATEGORIES.map(each => (
+            <Chip
+              key={each}
+              label={CATEGORY_LABELS[each]}
+              selected={each === category}
+              onPress={() => setCategory(each === category ? null : each)}
+            />
+          ))}
+        </ChipGroup>
+      </View>
+      <FlashList
+        {...FLASH_LIST_PROPS}
+        ref={list}
+        data={rows}
+        keyExtractor={row => (typeof row === 'string' ? row : row.id)}
+        getItemType={row => typeof row}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <SectionHeading spaced title={item} />
+          ) : (
+            renderRow(item)
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title="No exercise found"
+            message="Try fewer words or another group, or add it as your own."
+          >
+            <Button
+              label="Add it as a custom exercise"
+              variant="secondary"
+              onPress={() => onCreate(query)}
+            />
+          </EmptyState>
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/theme/palette';
+import { Text } from './text';
+
+interface StatProps {
+  label: string;
+  value: string;
+  tone?: Tone;
+}
+
+/** A labelled figure. Several share a `StatRow`. */
+export function Stat({ label, value, tone }: StatProps): ReactNode {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      className="grow gap-0.5"
+    >
+      <Text variant="caption" tone="quiet">
+        {label}
+      </Text>
+      <Text variant="title" tone={tone}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function StatRow({ children }: PropsWithChildren): ReactNode {
+  return <View className="flex-row flex-wrap gap-3">{children}</View>;
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps
+} from 'react-native';
+import type { Tone } from '@/theme/palette';
+import { usePalette } from '@/theme/theme-scope';
+import { COMPACT_TEXT_SCALE, TYPE } from '@/theme/typography';
+
+interface TextProps extends Omit<NativeTextProps, 'style'> {
+  variant?: Exclude<keyof typeof TYPE, 'input'>;
+  tone?: Tone;
+  /** For text in a fixed space: one line, which large text enlarges less. */
+  compact?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  compact,
+  ...props
+}: TextProps): ReactNode {
+  const palette = usePalette();
+  const fitted = compact || variant === 'readout' || variant === 'figure';
+  return (
+    <NativeText
+      style={[TYPE[variant], { color: palette[tone] }]}
+      {...(fitted && {
+        numberOfLines: 1,
+        adjustsFontSizeToFit: true,
+        maxFontSizeMultiplier: COMPACT_TEXT_SCALE
+      })}
+      {...props}
+    />
+  );
+}
