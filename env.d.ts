@@ -1,0 +1,3 @@
+/// <reference types="react-native-css/types" />
+
+declare module '*.css';

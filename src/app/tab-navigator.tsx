@@ -1,0 +1,84 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { cx } from 'class-variance-authority';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Clock from 'lucide-react-native/icons/clock';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PersonStanding from 'lucide-react-native/icons/person-standing';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { TabRoutes } from '@/components/navigation/routes';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { entriesOf } from '@/lib/collections';
+import { usePalette } from '@/theme/theme-scope';
+import { Stack, STACK_OPTIONS, stackScreens } from './screens';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const TABS = entriesOf({
+  Today: Dumbbell,
+  History: Clock,
+  Progress: ChartLine,
+  Body: PersonStanding,
+  More: Ellipsis
+}).map(([name, glyph]) => ({
+  name,
+  glyph,
+  TabStack: (): ReactNode => (
+    <Stack.Navigator initialRouteName={name} screenOptions={STACK_OPTIONS}>
+      {stackScreens(name)}
+    </Stack.Navigator>
+  )
+}));
+
+export function TabNavigator(): ReactNode {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: {
+          height: 64 + bottom,
+          paddingTop: 4,
+          backgroundColor: palette.card,
+          elevation: 0
+        }
+      }}
+    >
+      {TABS.map(({ name, glyph, TabStack }) => (
+        <Tabs.Screen
+          key={name}
+          name={`${name}Tab`}
+          component={TabStack}
+          options={{
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ focused }) => (
+              <View
+                className={cx(
+                  'h-7 w-13 items-center justify-center rounded-full',
+                  focused ? 'bg-tint' : 'bg-card'
+                )}
+              >
+                <Icon glyph={glyph} tone={focused ? 'accent' : 'quiet'} />
+              </View>
+            ),
+            tabBarLabel: ({ focused }) => (
+              <Text
+                compact
+                variant="caption"
+                tone={focused ? 'accent' : 'quiet'}
+                className="mt-1"
+              >
+                {name}
+              </Text>
+            )
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,100 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { TrendPanel } from '@/components/charts/trend-panel';
+import { RANGE_NAMES, useTrend } from '@/components/charts/use-trend';
+import { AXES } from '@/components/charts/value-axes';
+import { useLog } from '@/components/hooks/use-log';
+import { Card } from '@/components/ui/card';
+import { Stat, StatRow } from '@/components/ui/stats';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { beats } from '@/domain/lifting/estimate';
+import { LIFT_OF } from '@/domain/lifting/lift-bests';
+import {
+  formatChange,
+  formatLift,
+  formatMetric,
+  metricLabel
+} from '@/domain/lifting/lift-format';
+import { liftSeries } from '@/domain/lifting/lift-history';
+import { formatDistance } from '@/domain/units/unit-format';
+import { weeklyDistanceM } from '@/state/progress.queries';
+import type { LiftViewProps } from './lift-view.types';
+
+export function LiftChart({
+  exercise: { kind },
+  sessions,
+  metric,
+  unit,
+  onOpen
+}: LiftViewProps): ReactNode {
+  const log = useLog();
+  const series = useMemo(
+    () => liftSeries(sessions, metric),
+    [metric, sessions]
+  );
+  const trend = useTrend(series);
+  const [withRunning, setWithRunning] = useState(false);
+  const [first, last] = [trend.points.at(0), trend.points.at(-1)];
+  const weeks = useMemo(
+    () =>
+      withRunning && first && last
+        ? weeklyDistanceM(log, first.day, last.day)
+        : undefined,
+    [first, last, log, withRunning]
+  );
+
+  const format = (value: number): string => formatMetric(metric, value, unit);
+  const selectedDay = trend.points[trend.selected]?.day;
+  const week = weeks?.find(({ monday }) => selectedDay < monday + 7);
+  const spansDays = first && last && first !== last;
+  return (
+    <Card>
+      <StatRow>
+        <Stat
+          label={metric === 'e1rm' ? 'Latest estimate' : 'Latest'}
+          value={format(series[series.length - 1].value)}
+        />
+        <Stat
+          label={`Change, ${RANGE_NAMES[trend.range]}`}
+          value={
+            spansDays
+              ? formatChange(metric, first.value, last.value, unit)
+              : '—'
+          }
+          tone={spansDays && beats(last.value, first.value) ? 'good' : 'ink'}
+        />
+      </StatRow>
+      <TrendPanel
+        subject={metricLabel(metric, kind)}
+        trend={trend}
+        axis={
+          AXES[
+            metric === 'mostReps'
+              ? 'count'
+              : metric === 'longestHold'
+                ? 'hold'
+                : unit
+          ]
+        }
+        format={format}
+        describe={session => {
+          const lift = LIFT_OF[metric](session);
+          return lift?.[0] ? formatLift(lift, kind, unit) : null;
+        }}
+        onOpen={onOpen}
+        showsRecords
+        weeks={weeks}
+      />
+      {log.runs.months().length > 0 && (
+        <SwitchRow
+          label="Show weekly running"
+          detail={
+            week &&
+            `${formatDistance(week.total, log.settings().distanceUnit)} in the selected week`
+          }
+          value={withRunning}
+          onChange={setWithRunning}
+        />
+      )}
+    </Card>
+  );
+}

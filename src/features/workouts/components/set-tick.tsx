@@ -1,0 +1,50 @@
+import { cx } from 'class-variance-authority';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring
+} from 'react-native-reanimated';
+import { Icon } from '@/components/ui/icon';
+import { SPRING } from '@/theme/motion';
+
+interface SetTickProps {
+  label: string;
+  done: boolean;
+  onPress: () => void;
+}
+
+export function SetTick({ label, done, onPress }: SetTickProps): ReactNode {
+  const scale = useSharedValue(1);
+  const pop = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={done}
+      onPress={() => {
+        scale.set(0.8);
+        scale.set(withSpring(1, SPRING));
+        onPress();
+      }}
+      className="active:opacity-60"
+    >
+      <Animated.View style={pop}>
+        <View
+          className={cx(
+            'h-11 w-11 items-center justify-center rounded-md border',
+            done ? 'border-fill bg-fill' : 'border-border bg-card'
+          )}
+        >
+          <Icon
+            glyph={Check}
+            tone={done ? 'white' : 'quiet'}
+            strokeWidth={done ? 3 : 2}
+          />
+        </View>
+      </Animated.View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useApp } from '@/components/hooks/use-app';
+import { useStopwatch } from '@/components/hooks/use-now';
+import { Stat } from '@/components/ui/stats';
+import { totalsOf } from '@/domain/lifting/workout-totals';
+
+function Timer({ label, since }: { label: string; since: number }): ReactNode {
+  return <Stat label={label} value={useStopwatch(since)} />;
+}
+
+export function WorkoutTimers(): ReactNode {
+  const live = useStore(
+    useApp().draftStore,
+    useShallow(({ draft }) => {
+      if (!draft) return null;
+      const { doneSets, notDoneSets } = totalsOf(draft);
+      return {
+        startedAt: draft.startedAt,
+        restingSince: doneSets > 0 ? draft.lastTickAt : null,
+        sets: `${doneSets} of ${doneSets + notDoneSets}`
+      };
+    })
+  );
+  if (!live) return null;
+  return (
+    <View className="flex-row px-4 pt-1 pb-3">
+      <View className="flex-1">
+        <Timer label="Time" since={live.startedAt} />
+      </View>
+      <View className="flex-1">
+        {live.restingSince === null ? (
+          <Stat label="Rest" value="—" tone="quiet" />
+        ) : (
+          <Timer label="Rest" since={live.restingSince} />
+        )}
+      </View>
+      <View className="flex-1">
+        <Stat label="Sets" value={live.sets} />
+      </View>
+    </View>
+  );
+}
