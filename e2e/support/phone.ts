@@ -52,7 +52,7 @@ export class Phone {
   }
 
   async back() {
-    await this.page.getByLabel(/back$/i).filter({ visible: true }).click();
+    await this.role('link', /back$/).click();
   }
 
   async menu(trigger, item, within = this.page) {

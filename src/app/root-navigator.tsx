@@ -1,6 +1,8 @@
 import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { useApp } from '@/components/hooks/use-app';
 import type { Routes } from '@/components/navigation/routes';
+import { dismissProblem } from '@/state/toast.actions';
 import { PALETTES } from '@/theme/palette';
 import { usePalette } from '@/theme/theme-scope';
 import { FACES } from '@/theme/typography';
@@ -25,6 +27,7 @@ export function RootNavigator({
 }: {
   opening?: keyof Routes;
 }): ReactNode {
+  const app = useApp();
   const palette = usePalette();
   const theme = useMemo(
     (): Theme => ({
@@ -44,6 +47,8 @@ export function RootNavigator({
   return (
     <NavigationContainer
       theme={theme}
+      // What was wrong with a form means nothing on the next screen.
+      onStateChange={() => dismissProblem(app)}
       documentTitle={{ enabled: false }}
       initialState={
         opening && { routes: [{ name: 'Tabs' }, { name: opening }] }

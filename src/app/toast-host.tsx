@@ -2,18 +2,16 @@ import { cx } from 'class-variance-authority';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/hooks/use-app';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { useToastFloor } from '@/components/ui/toast-floor.store';
 import type { Toast } from '@/state/app.types';
 import { dismissToast, runToastAction } from '@/state/toast.actions';
 import { SHADOW } from '@/theme/palette';
 
 const SHOWN_MS = 5000;
-/** Clears the tab bar, or a screen's footer. */
-const BOTTOM_GAP = 84;
 
 const styles = StyleSheet.create({
   stack: {
@@ -65,11 +63,11 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
 /** Toasts stack, so that each undo stays on offer for its full time. */
 export function ToastHost(): ReactNode {
   const { toasts } = useStore(useApp().toastStore);
-  const { bottom } = useSafeAreaInsets();
+  const { below, footer } = useToastFloor();
   return (
     <KeyboardStickyView
-      offset={{ opened: bottom }}
-      style={[styles.stack, { bottom: bottom + BOTTOM_GAP }]}
+      offset={{ opened: below }}
+      style={[styles.stack, { bottom: below + footer + 12 }]}
     >
       {toasts.map(toast => (
         <ToastCard key={toast.id} toast={toast} />

@@ -1,5 +1,7 @@
 import type { App, Toast } from './app.types';
 
+const PROBLEM = 'problem';
+
 export function dismissToast(app: App, id: string): void {
   app.toastStore.setState(({ toasts }) => ({
     toasts: toasts.filter(toast => toast.id !== id)
@@ -27,6 +29,10 @@ export function runToastAction(app: App, id: string): void {
 
 /** Says why a form cannot be saved, where the field at fault may be out of view. */
 export function showProblem(app: App, message: string): false {
-  showToast(app, { id: 'problem', message, failure: true });
+  showToast(app, { id: PROBLEM, message, failure: true });
   return false;
+}
+
+export function dismissProblem(app: App): void {
+  dismissToast(app, PROBLEM);
 }

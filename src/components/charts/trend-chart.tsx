@@ -20,18 +20,23 @@ interface SeriesProps {
   axis: ValueAxis;
   /** Marks record days, and draws the best so far. */
   showsRecords?: boolean;
+  /** For days that are not attempts at a best: dots, with the best as the line. */
+  scattered?: boolean;
   /** Drawn behind the line, to a scale of their own. */
   weeks?: readonly WeekTotal[];
 }
 
 /** With more points than this, a dot on each would hide the line. */
 const MAX_DOTTED = 45;
+/** With more than this, lines and dots are drawn finer. */
+const MAX_BOLD = 200;
 
 // Skia draws in a tree of its own, which React's contexts do not reach.
 const Series = memo(function Series({
   points,
   axis,
   showsRecords,
+  scattered,
   weeks,
   x,
   y,
@@ -43,7 +48,12 @@ const Series = memo(function Series({
     y(axis.place(value))
   ]);
   const records = positions.filter((_, i) => points[i].record);
+  const bestSoFar = stepPath(
+    [[positions[0][0], y(axis.place(points[0].best))], ...records],
+    positions[positions.length - 1][0]
+  );
   const dense = points.length > MAX_DOTTED;
+  const crowded = points.length > MAX_BOLD;
   const tallest = Math.max(1, ...(weeks ?? []).map(({ total }) => total));
   const barTop = (total: number): number =>
     bounds.bottom - (total / tallest) * (bounds.bottom - bounds.top) * 0.55;
@@ -61,26 +71,43 @@ const Series = memo(function Series({
           opacity={0.25}
         />
       )}
-      {showsRecords && (
+      {scattered ? (
         <Path
-          path={stepPath(
-            [[positions[0][0], y(axis.place(points[0].best))], ...records],
-            positions[positions.length - 1][0]
+          {...stroke}
+          path={bestSoFar}
+          strokeWidth={2}
+          color={palette.accent}
+        />
+      ) : (
+        <>
+          {showsRecords && (
+            <Path
+              path={bestSoFar}
+              style="stroke"
+              strokeWidth={1}
+              color={palette.quiet}
+            >
+              <DashPathEffect intervals={[3, 3]} />
+            </Path>
           )}
-          style="stroke"
-          strokeWidth={1}
-          color={palette.quiet}
-        >
-          <DashPathEffect intervals={[3, 3]} />
-        </Path>
+          <Path
+            {...stroke}
+            path={linePath(positions)}
+            strokeWidth={crowded ? 1 : 2}
+            color={palette.accent}
+          />
+        </>
       )}
-      <Path
-        {...stroke}
-        path={linePath(positions)}
-        strokeWidth={points.length > 200 ? 1 : 2}
-        color={palette.accent}
-      />
-      {!dense && (
+      {scattered && (
+        <Path
+          {...stroke}
+          path={dotsPath(positions)}
+          strokeWidth={crowded ? 2.5 : 5}
+          color={palette.quiet}
+          opacity={0.6}
+        />
+      )}
+      {!scattered && !dense && (
         <Path
           {...stroke}
           path={dotsPath(positions)}
@@ -92,7 +119,7 @@ const Series = memo(function Series({
         <Path
           {...stroke}
           path={dotsPath(records)}
-          strokeWidth={dense ? 6 : 8}
+          strokeWidth={crowded ? 5 : 8}
           color={palette.ink}
         />
       )}

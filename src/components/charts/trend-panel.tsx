@@ -24,10 +24,11 @@ interface TrendPanelProps<Source> {
   describe?: (source: Source) => string | null;
   onOpen: (source: Source) => void;
   showsRecords?: boolean;
+  scattered?: boolean;
   weeks?: readonly WeekTotal[];
 }
 
-function Legend(): ReactNode {
+function Legend({ solid }: { solid?: boolean }): ReactNode {
   return (
     <View
       aria-hidden
@@ -37,11 +38,15 @@ function Legend(): ReactNode {
       <Text variant="caption" tone="quiet" className="mr-3">
         New best
       </Text>
-      <View className="flex-row gap-0.5">
-        {[0, 1, 2].map(dash => (
-          <View key={dash} className="h-px w-1 bg-quiet" />
-        ))}
-      </View>
+      {solid ? (
+        <View className="h-0.5 w-4 bg-accent" />
+      ) : (
+        <View className="flex-row gap-0.5">
+          {[0, 1, 2].map(dash => (
+            <View key={dash} className="h-px w-1 bg-quiet" />
+          ))}
+        </View>
+      )}
       <Text variant="caption" tone="quiet">
         Best so far
       </Text>
@@ -94,7 +99,9 @@ export function TrendPanel<Source>({
         selected={selected}
         onSelect={trend.select}
       />
-      {chart.showsRecords && points.length > 1 && <Legend />}
+      {chart.showsRecords && points.length > 1 && (
+        <Legend solid={chart.scattered} />
+      )}
       <Pressable
         role="button"
         aria-label={`Selected: ${format(point.value)}, ${detail}`}

@@ -40,7 +40,8 @@ function Items({ items }: Pick<MenuProps, 'items'>): ReactNode {
           {items.map(({ label, icon, danger, onPress }) => (
             <DropdownMenu.Item
               key={label}
-              onPress={() => onPress()}
+              // After the menu has gone, so that it hands no state to a dialog.
+              onPress={() => setTimeout(() => onPress())}
               className="min-h-12 flex-row items-center gap-3 px-4 active:opacity-50"
             >
               <Icon glyph={icon} size={18} tone={danger ? 'danger' : 'quiet'} />

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type PropsWithChildren, type ReactNode } from 'react';
+import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -7,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from './text';
+import { useSetsToastFloor } from './toast-floor.store';
 
 /** Keeps a focused field and its error clear of a footer above the keyboard. */
 export const FOOTER_CLEARANCE = 112;
@@ -45,6 +46,9 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const belowFooter = tabBarHeight ?? insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSetsToastFloor(belowFooter, footer ? footerHeight : 0);
   return (
     <View
       className="flex-1 bg-page"
@@ -74,8 +78,13 @@ export function Screen({
         <View className="flex-1">{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
-          <View className="flex-row gap-2 border-t border-border bg-page px-4 py-3">
+        <KeyboardStickyView offset={{ opened: belowFooter }}>
+          <View
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
+            className="flex-row gap-2 border-t border-border bg-page px-4 py-3"
+          >
             {footer}
           </View>
         </KeyboardStickyView>

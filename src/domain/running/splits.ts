@@ -3,6 +3,8 @@ import { lengthOf, secondsBetween, type Track } from './track';
 export interface Split {
   metres: number;
   seconds: number;
+  /** The active time from the start to the end of the split. */
+  elapsedSec: number;
   partial: boolean;
 }
 
@@ -22,7 +24,12 @@ export function splitsOf(
   for (let n = 1; n * splitM + MIN_PARTIAL_M <= total; n++) {
     while (track[index].metres < n * splitM) index++;
     const at = secondsBetween(track[index - 1], track[index], n * splitM);
-    splits.push({ metres: splitM, seconds: at - elapsed, partial: false });
+    splits.push({
+      metres: splitM,
+      seconds: at - elapsed,
+      elapsedSec: at,
+      partial: false
+    });
     elapsed = at;
   }
   const metres = total - splits.length * splitM;
@@ -30,6 +37,7 @@ export function splitsOf(
     splits.push({
       metres,
       seconds: durationSec - elapsed,
+      elapsedSec: durationSec,
       partial: metres < splitM - 0.5
     });
   }

@@ -44,6 +44,7 @@ function Progression({
         describe={describeEffort}
         onOpen={onOpen}
         showsRecords
+        scattered
       />
     </Card>
   );

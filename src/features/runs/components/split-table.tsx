@@ -27,7 +27,7 @@ export function SplitTable({
     <Section title="Splits">
       <View className="pt-2">
         <ShortList items={splits} first={50} noun="splits">
-          {({ metres, seconds, partial }, index) => (
+          {({ metres, seconds, elapsedSec, partial }, index) => (
             <View
               key={index}
               accessible
@@ -38,8 +38,8 @@ export function SplitTable({
                   ? formatDistance(metres, unit)
                   : `${unit} ${index + 1}`}
               </Text>
-              <Text className="min-w-11 text-right">
-                {formatDuration(seconds)}
+              <Text variant="medium" className="min-w-17">
+                {formatPace(seconds, metres, unit)}
               </Text>
               <View className="flex-1">
                 <View
@@ -47,8 +47,12 @@ export function SplitTable({
                   style={{ width: `${(100 * speeds[index]) / fastest}%` }}
                 />
               </View>
-              <Text variant="medium" className="min-w-18 text-right">
-                {formatPace(seconds, metres, unit)}
+              <Text
+                variant="small"
+                tone="quiet"
+                className="min-w-12 text-right"
+              >
+                {formatDuration(elapsedSec)}
               </Text>
             </View>
           )}

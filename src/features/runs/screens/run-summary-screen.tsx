@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { secondsAhead } from '@/domain/running/efforts';
 import { describeEffort, DISTANCE_LABELS } from '@/domain/running/run-labels';
 import { formatDuration } from '@/domain/time/time-format';
+import { capitalise } from '@/lib/text';
 import { runBestsHeldBy } from '@/state/running.queries';
 import { RunReport } from '../components/run-report';
 
@@ -32,7 +33,7 @@ export function RunSummaryScreen({
         <NewBests
           bests={bests.map(({ effort, previous }) => ({
             title: DISTANCE_LABELS[effort.distanceM],
-            kind: describeEffort(effort),
+            kind: capitalise(describeEffort(effort)),
             value: formatDuration(effort.seconds),
             previous: previous && {
               value: formatDuration(previous.seconds),

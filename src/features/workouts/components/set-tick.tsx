@@ -29,12 +29,12 @@ export function SetTick({ label, done, onPress }: SetTickProps): ReactNode {
         scale.set(withSpring(1, SPRING));
         onPress();
       }}
-      className="active:opacity-60"
+      className="p-1 active:opacity-60"
     >
       <Animated.View style={pop}>
         <View
           className={cx(
-            'h-11 w-11 items-center justify-center rounded-md border',
+            'h-9 w-9 items-center justify-center rounded-md border',
             done ? 'border-fill bg-fill' : 'border-border bg-card'
           )}
         >
