@@ -95,9 +95,7 @@ export function bestsHeldBy(log: LogView, workout: Workout): NewLiftBest[] {
     return METRICS_BY_KIND[exercise.kind].flatMap(metric => {
       const mark = standing?.[metric];
       if (mark?.id !== workout.id) return [];
-      without ??= bestsOf(
-        log.sessions(exerciseId).filter(({ id }) => id !== workout.id)
-      );
+      without ??= log.liftBestsWithout(exerciseId, workout);
       const previous = without[metric];
       return !previous || beats(mark.value, previous.value)
         ? { exercise, metric, mark, previous }

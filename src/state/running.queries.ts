@@ -1,7 +1,6 @@
 import {
   compareEfforts,
   effortsOf,
-  fastestEffort,
   secondsAhead,
   type Effort
 } from '@/domain/running/efforts';
@@ -40,9 +39,7 @@ export function runBestsHeldBy(log: LogView, run: Run): NewRunBest[] {
     .filter(({ id }) => id === run.id)
     .map(effort => ({
       effort,
-      previous: fastestEffort(
-        log.efforts(effort.distanceM).filter(({ id }) => id !== run.id)
-      )
+      previous: log.runBestWithout(effort)
     }))
     .filter(
       ({ effort, previous }) => !previous || secondsAhead(effort, previous) > 0

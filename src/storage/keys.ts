@@ -3,7 +3,8 @@ import { NOTICES } from '@/domain/notices';
 import {
   bestsSchema,
   effortSchema,
-  sessionSchema
+  sessionSchema,
+  yearFields
 } from './schemas/derived.schemas';
 import { id } from './schemas/field.schemas';
 import {
@@ -43,7 +44,13 @@ export const SCHEMAS = {
   notices: z.array(z.enum(NOTICES)),
 
   sessions: z.array(sessionSchema),
+  sessionYears: z.array(
+    z.object({ ...yearFields, leaders: z.array(sessionSchema).min(1) })
+  ),
   efforts: z.array(effortSchema),
+  effortYears: z.array(
+    z.object({ ...yearFields, leaders: z.array(effortSchema).min(1) })
+  ),
   bests: bestsSchema,
   stale: z.literal(true),
 
@@ -87,8 +94,15 @@ export function areaOf(key: string): Area {
     : 'records';
 }
 
-/** Whether a key can be worked out again from workouts and runs. */
+/** These can be worked out again from workouts and runs. */
+export const DERIVED_TYPES: KeyType[] = [
+  'sessions',
+  'sessionYears',
+  'efforts',
+  'effortYears',
+  'bests'
+];
+
 export function isDerived(key: string): boolean {
-  const type = typeOf(key);
-  return type === 'sessions' || type === 'efforts' || type === 'bests';
+  return DERIVED_TYPES.includes(typeOf(key));
 }

@@ -1,9 +1,13 @@
 import type { Measurement } from '@/domain/body/measurement.types';
-import type { LiftStanding } from '@/domain/lifting/lift-bests';
+import {
+  bestsOf,
+  type LiftBests,
+  type LiftStanding
+} from '@/domain/lifting/lift-bests';
 import type { Session } from '@/domain/lifting/session';
 import type { Note } from '@/domain/notes/note.types';
 import type { Notice } from '@/domain/notices';
-import type { Effort } from '@/domain/running/efforts';
+import { fastestEffort, type Effort } from '@/domain/running/efforts';
 import type { PackedRoute, StandardDistance } from '@/domain/running/run.types';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import type { Template } from '@/domain/templates/template.types';
@@ -34,10 +38,14 @@ export interface Log {
   liftStandings(): readonly LiftStanding[];
   /** One entry for each workout with the exercise, oldest first. */
   sessions(exerciseId: string): readonly Session[];
+  /** An exercise's bests as they would be without one saved workout. */
+  liftBestsWithout(exerciseId: string, workout: RecordRef): LiftBests;
   /** The fastest effort at each distance that has one, shortest first. */
   runBests(): Effort[];
   /** One effort for each run that counts for bests, oldest first. */
   efforts(distanceM: StandardDistance): readonly Effort[];
+  /** The fastest of the other efforts at the same distance. */
+  runBestWithout(effort: Effort): Effort | null;
   notices(): readonly Notice[];
   /** Works even when nothing can be written, so that a notice never blocks the app. */
   dismissNotices(): void;
@@ -65,10 +73,25 @@ export function openLog(generation: Generation, options: LogOptions): Log {
     measurements: () => readAll(vault, 'measurements'),
     notes: () => readAll(vault, 'notes'),
     route: run => vault.read('route', routePart(run)),
-    liftStandings: () => derived.bests().lifts,
-    sessions: exerciseId => derived.sessions(exerciseId),
-    runBests: () => derived.bests().runs.map(({ fastest }) => fastest),
-    efforts: distanceM => derived.efforts(distanceM),
+    liftStandings: () => derived.read(({ bests }) => bests.lifts),
+    sessions: exerciseId =>
+      derived.read(({ sessions }) => sessions.entries(exerciseId)),
+    liftBestsWithout: (exerciseId, workout) =>
+      bestsOf(
+        derived.read(({ sessions }) =>
+          sessions.leadersWithout(exerciseId, workout)
+        )
+      ),
+    runBests: () =>
+      derived.read(({ bests }) => bests.runs.map(({ fastest }) => fastest)),
+    efforts: distanceM =>
+      derived.read(({ efforts }) => efforts.entries(String(distanceM))),
+    runBestWithout: effort =>
+      fastestEffort(
+        derived.read(({ efforts }) =>
+          efforts.leadersWithout(String(effort.distanceM), effort)
+        )
+      ),
     notices: () => vault.read('notices') ?? [],
     dismissNotices() {
       vault.commitEventually([put('notices', '', undefined)]);

@@ -56,7 +56,12 @@ export class Vault {
   parts(type: KeyType): string[] {
     let parts = this.partsByType.get(type);
     if (!parts) {
-      parts = partsAmong(this.journal.keys(areaOf(type)), type).sort();
+      const prefix = `${type}:`;
+      parts = this.journal
+        .keys(areaOf(type))
+        .filter(key => key === type || key.startsWith(prefix))
+        .map(key => key.slice(prefix.length))
+        .sort();
       this.partsByType.set(type, parts);
     }
     return parts;
@@ -64,7 +69,7 @@ export class Vault {
 
   /** The parts of a type that have been read or written since launch. */
   loadedParts(type: KeyType): string[] {
-    return partsAmong([...this.values.keys()], type);
+    return this.parts(type).filter(part => this.values.has(keyOf(type, part)));
   }
 
   /** Either saves every value, or throws and saves none. */
@@ -137,14 +142,10 @@ export class Vault {
       const type = typeOf(key);
       // Routes are large and rarely read twice.
       if (type !== 'route') this.values.set(key, value);
-      this.partsByType.delete(type);
+      const listed = this.partsByType
+        .get(type)
+        ?.includes(key.slice(type.length + 1));
+      if (listed !== (value !== undefined)) this.partsByType.delete(type);
     }
   }
-}
-
-function partsAmong(keys: string[], type: KeyType): string[] {
-  const prefix = `${type}:`;
-  return keys
-    .filter(key => key === type || key.startsWith(prefix))
-    .map(key => key.slice(prefix.length));
 }

@@ -1,5 +1,6 @@
+import { entriesOf } from '@/lib/collections';
 import type { ExerciseKind } from '../exercises/exercise.types';
-import { refOf, type RecordRef } from '../time/stamp';
+import { compareRefs, refOf, type RecordRef } from '../time/stamp';
 import { beats, estimateOneRepMax, type Lift } from './estimate';
 import type { Peaks, Session } from './session';
 
@@ -76,10 +77,18 @@ export function bestsOf(sessions: readonly Session[]): LiftBests {
   };
 }
 
+/** Of sessions in date order, the latest and those that hold a best. */
+export function leadingSessions(sessions: readonly Session[]): Session[] {
+  const holders = entriesOf(VALUE_OF).flatMap(([metric]) =>
+    recordSessions(sessions, metric).slice(-1)
+  );
+  return [...new Set([...holders, ...sessions.slice(-1)])].sort(compareRefs);
+}
+
 /** Where an exercise stands after all its sessions. */
 export interface LiftStanding extends LiftBests {
   exerciseId: string;
-  sessionCount: number;
+
   /** The workout in which it was last trained. */
   last: RecordRef;
 }
@@ -91,7 +100,7 @@ export function standingOf(
 ): LiftStanding {
   return {
     exerciseId,
-    sessionCount: sessions.length,
+
     last: refOf(sessions[sessions.length - 1]),
     ...bestsOf(sessions)
   };

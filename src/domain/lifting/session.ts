@@ -21,25 +21,33 @@ export interface Session extends RecordRef, Peaks {}
 const covers = (a: Lift, b: Lift): boolean =>
   a[1] >= b[1] && !beats(b[0], a[0]);
 
+function withLift(top: Lift[], lift: Lift): Lift[] {
+  if (top.length === 0) return [lift];
+  if (top.some(other => covers(other, lift))) return top;
+  return [...top.filter(other => !covers(lift, other)), lift].sort(
+    (a, b) => a[1] - b[1]
+  );
+}
+
 /** Only done sets count, and the earlier set keeps a tie. */
 export function peaksOf(sets: readonly LiftSet[]): Peaks {
   const peaks: Peaks = { estimate: null, top: [], holdSec: 0 };
   let bestEstimate = 0;
-  for (const { done, weightKg, reps, durationSec } of sets) {
+  let lift: Lift | undefined;
+  for (let i = 0; i < sets.length; i++) {
+    const { done, weightKg, reps, durationSec } = sets[i];
     if (!done) continue;
     if (durationSec && durationSec > peaks.holdSec) peaks.holdSec = durationSec;
-    if (!reps) continue;
-    const lift: Lift = [weightKg ?? 0, reps];
+    // Most sets repeat the one before, and so change nothing.
+    if (!reps || (lift?.[1] === reps && lift[0] === (weightKg ?? 0))) continue;
+    lift = [weightKg ?? 0, reps];
     const estimate = estimateOneRepMax(lift[0], reps);
     if (estimate !== null && beats(estimate, bestEstimate)) {
       bestEstimate = estimate;
       peaks.estimate = lift;
     }
-    if (peaks.top.some(other => covers(other, lift))) continue;
-    peaks.top = peaks.top.filter(other => !covers(lift, other));
-    peaks.top.push(lift);
+    peaks.top = withLift(peaks.top, lift);
   }
-  if (peaks.top.length > 1) peaks.top.sort((a, b) => a[1] - b[1]);
   return peaks;
 }
 

@@ -5,6 +5,10 @@ import type { Effort } from '@/domain/running/efforts';
 import { amount, id, refFields } from './field.schemas';
 import { standardDistance } from './running.schemas';
 
+const count = z.int().min(1);
+
+export const yearFields = { year: z.int(), count };
+
 const lift = z.tuple([amount, amount]);
 
 export const sessionSchema = z.object({
@@ -29,7 +33,7 @@ const mark = z
 
 const standingSchema = z.object({
   exerciseId: id,
-  sessionCount: z.int(),
+  count,
   last: z.object(refFields),
   e1rm: mark,
   maxWeight: mark,
@@ -41,5 +45,5 @@ const standingSchema = z.object({
 export const bestsSchema = z.object({
   monthKeyCount: z.int(),
   lifts: z.array(standingSchema),
-  runs: z.array(z.object({ effortCount: z.int(), fastest: effortSchema }))
+  runs: z.array(z.object({ count, fastest: effortSchema }))
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useExerciseMenu } from '@/components/exercises/use-exercise-menu';
 import { useLog } from '@/components/hooks/use-log';
 import type { ScreenProps } from '@/components/navigation/routes';
@@ -45,7 +45,8 @@ export function ExerciseDetailScreen({
   const unit = log.settings().weightUnit;
   const onOpen = (workout: RecordRef): void =>
     navigation.navigate('WorkoutDetail', { workout: refOf(workout) });
-  const shared = { exercise, sessions: log.sessions(id), unit, onOpen };
+  const sessions = useMemo(() => log.sessions(id), [id, log]);
+  const shared = { exercise, sessions, unit, onOpen };
   const status = exercise.deleted ? 'Deleted' : exercise.hidden && 'Hidden';
   const lift = best?.mark.lift;
 
