@@ -25,7 +25,9 @@ export async function feedHistory(
   );
   const plan = await addHistory(app, preview, choices);
   if (!plan) throw new Error(`${file.name} could not be saved.`);
-  for (const refusal of preview.refusals) console.error(refusal);
+  for (const { what, why } of preview.refusals) {
+    console.error(`${what}: ${why}`);
+  }
   for (const { what, why } of plan.omissions) {
     console.error(`${file.name}: ${what} left out. ${why}`);
   }

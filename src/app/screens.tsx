@@ -5,6 +5,7 @@ import {
 import type { ComponentType, ReactNode } from 'react';
 import type { FeatureScreens, Routes } from '@/components/navigation/routes';
 import { bodyScreens } from '@/features/body/body.screens';
+import { historyImportScreens } from '@/features/history-import/history-import.screens';
 import { historyScreens } from '@/features/history/history.screens';
 import { libraryScreens } from '@/features/library/library.screens';
 import { moreScreens } from '@/features/more/more.screens';
@@ -29,7 +30,8 @@ export const SCREENS: FeatureScreens = {
   ...libraryScreens,
   ...templateScreens,
   ...notebookScreens,
-  ...settingsScreens
+  ...settingsScreens,
+  ...historyImportScreens
 };
 
 export const Stack = createNativeStackNavigator<Routes>();

@@ -8,7 +8,8 @@ import type {
 } from '@/domain/history-import/plan/plan.types';
 import {
   NO_CHOICES,
-  openQuestion
+  refusalFor,
+  unanswered
 } from '@/domain/history-import/plan/questions';
 import { readHistory } from '@/domain/history-import/read-history';
 import type {
@@ -117,13 +118,13 @@ export async function addHistory(
     return addHistory(app, preview, choices, onProgress);
 
   if (!plan.days) {
-    const reasons = plan.omissions.map(({ what, why }) => `${what}: ${why}`);
-    throw new Refusal(
-      ['Nothing was added.', ...preview.refusals, ...reasons].join(' ')
+    const reasons = [...preview.refusals, ...plan.omissions].map(
+      ({ what, why }) => `${what}: ${why}`
     );
+    throw new Refusal(['Nothing was added.', ...reasons].join(' '));
   }
-  const question = openQuestion(plan.questions, choices);
-  if (question) throw new Refusal(question);
+  const [question] = unanswered(plan.questions, choices);
+  if (question) throw new Refusal(refusalFor(question));
 
   const { exercises, workouts, runs } = plan;
   if (workouts.length + runs.length === 0) return plan;

@@ -25,7 +25,7 @@ export async function readHistory(
 
   function refuse(what: string, error: unknown): void {
     if (!(error instanceof Refusal)) throw error;
-    reading.refusals.push(`${what}: ${error.message}`);
+    reading.refusals.push({ what, why: error.message });
   }
 
   async function readFile(file: HistoryFile, pace: Pacer): Promise<void> {

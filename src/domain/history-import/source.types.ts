@@ -65,8 +65,9 @@ export interface TrackSource {
 
 export type Source = CsvSource | TrackSource;
 
-/** What some files hold. Each refusal names its file and the cause. */
+/** What some files hold. */
 export interface Reading {
   sources: Source[];
-  refusals: string[];
+  /** `what` names a file, or one track of it. */
+  refusals: { what: string; why: string }[];
 }

@@ -42,7 +42,7 @@ export async function planFiles(
       : `${weightKg === null ? '' : +weightKg.toFixed(2)}x${reps}`;
   return {
     ...plan,
-    refusals,
+    refusals: refusals.map(({ what, why }) => `${what}: ${why}`),
     /** Each workout as lines like "Squat 100x5 100x5". */
     lines: plan.workouts.map(({ exercises }) =>
       exercises.map(({ exerciseId, sets }) =>

@@ -5,7 +5,9 @@ import { planFiles, refusalOf } from './plan-files';
 test('a file over 50 MB is refused before it is read', async () => {
   const file = { name: 'big.csv', size: 50 * 1024 * 1024 + 1, read: jest.fn() };
   const { refusals } = await readHistory([file], {}, async () => {});
-  expect(refusals).toEqual(['big.csv: The file is over the limit of 50 MB.']);
+  expect(refusals).toEqual([
+    { what: 'big.csv', why: 'The file is over the limit of 50 MB.' }
+  ]);
   expect(file.read).not.toHaveBeenCalled();
 });
 

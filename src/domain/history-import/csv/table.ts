@@ -10,7 +10,7 @@ const MIN_CHUNK_CHARS = 32_000;
 /** Papa copies the rest of the text for each chunk, so their number is capped. */
 const MAX_CHUNKS = 100;
 
-export interface Table {
+interface Table {
   layout: Layout;
   header: string[];
   rows: string[][];

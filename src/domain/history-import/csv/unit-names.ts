@@ -2,7 +2,7 @@ import type { DistanceUnit, WeightUnit } from '@/domain/units/units';
 import { plainWords } from '../text';
 
 /** A file's distance unit, as so many to one of ours. */
-export interface DistanceScale {
+interface DistanceScale {
   unit: DistanceUnit;
   per: number;
 }

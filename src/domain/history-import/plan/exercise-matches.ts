@@ -63,37 +63,40 @@ export async function matchExercises(
       .map(each => [keyOf(each.name, each.kind === 'time'), each])
   );
 
-  function exerciseFor(
-    key: string,
-    usage: Usage
-  ): Pick<ExerciseMatch, 'exercise' | 'by'> {
+  function matchOf(key: string, usage: Usage): ExerciseMatch {
     const { name, timed } = usage;
-    const chosen = byId.get(planning.choices.exerciseIds[key] ?? '');
-    if (chosen && canHold(chosen, timed))
-      return { exercise: chosen, by: 'choice' };
-
+    const fits = (exercise?: Exercise): boolean =>
+      exercise !== undefined && canHold(exercise, timed);
     const plain = fitName(name);
     const marked = fitName(`${name} (${timed ? 'timed' : 'reps'})`);
-    const named = [
+    const chosen = [byId.get(planning.choices.exerciseIds[key] ?? '')].find(
+      fits
+    );
+    const known = [
       byName.get(keyOf(plain, timed)),
       sameBuiltIn(plain),
       byName.get(keyOf(marked, timed))
-    ].find(exercise => exercise && canHold(exercise, timed));
-    if (named) return { exercise: named, by: 'name' };
-
+    ].find(fits);
     const isTaken =
       byName.has(keyOf(plain, !timed)) ||
       (timed && usages.has(keyOf(name, false)));
     return {
-      exercise: customExercise(isTaken ? marked : plain, usage, planning),
-      by: 'creation'
+      key,
+      name,
+      timed,
+      sets: 0,
+      exercise:
+        chosen ??
+        known ??
+        customExercise(isTaken ? marked : plain, usage, planning),
+      known: Boolean(known),
+      chosen: Boolean(chosen)
     };
   }
 
   const matches = new Map<string, ExerciseMatch>();
-  await forEachPaced([...usages], 1, stageOf(pacer, 0.5, 1), ([key, usage]) => {
-    const { name, timed } = usage;
-    matches.set(key, { key, name, timed, sets: 0, ...exerciseFor(key, usage) });
-  });
+  await forEachPaced([...usages], 1, stageOf(pacer, 0.5, 1), ([key, usage]) =>
+    matches.set(key, matchOf(key, usage))
+  );
   return matches;
 }

@@ -43,7 +43,7 @@ export async function planImport(
 
   return {
     exercises: matches
-      .filter(match => match.by === 'creation')
+      .filter(match => !match.known && !match.chosen)
       .map(match => match.exercise),
     workouts,
     runs,

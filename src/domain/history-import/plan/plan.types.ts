@@ -33,7 +33,9 @@ export interface ExerciseMatch {
   timed: boolean;
   sets: number;
   exercise: Exercise;
-  by: 'name' | 'choice' | 'creation';
+  /** Whether the name finds an exercise, even if the user chose another. */
+  known: boolean;
+  chosen: boolean;
 }
 
 export interface PlannedRun {

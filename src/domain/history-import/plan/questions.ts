@@ -17,13 +17,15 @@ export function withChoice<Topic extends keyof ImportChoices>(
   return { ...choices, [topic]: { ...choices[topic], [key]: answer } };
 }
 
-/** The first question without an answer, as a message for the user. */
-export function openQuestion(
+export function unanswered(
   questions: Question[],
   choices: ImportChoices
-): string | null {
-  const open = questions.find(({ topic, key }) => !choices[topic][key]);
-  if (!open) return null;
+): Question[] {
+  return questions.filter(({ topic, key }) => !choices[topic][key]);
+}
+
+/** Why nothing can be added while this question is open. */
+export function refusalFor(open: Question): string {
   return {
     weightUnits: `${open.fileName} names no weight unit. Choose kg or lb.`,
     distanceUnits: `${open.fileName} names no distance unit. Choose km or mi.`,

@@ -106,9 +106,7 @@ describe('custom exercises', () => {
 
   test('can be pointed at an existing exercise that holds their sets', async () => {
     const text = workout('Squat,100,5', 'Low Bar,110,3');
-    const { key } = (await planFiles(text)).matches.find(
-      match => match.by === 'creation'
-    );
+    const { key } = (await planFiles(text)).matches.find(match => !match.known);
     const pointedAt = name =>
       planFiles(text, {
         choices: { exerciseIds: { [key]: sameBuiltIn(name).id } }
