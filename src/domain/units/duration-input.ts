@@ -22,7 +22,8 @@ export function readDuration(text: string, range: Range): Entered {
   const fields = fieldsOf(text.trim());
   if (!fields) return { error: 'Enter digits, like 130 for 1:30' };
   const [hours, minutes, seconds] = fields;
-  if (seconds > 59)
+  // Two digits alone are plain seconds, so that 90 is a minute and a half.
+  if (seconds > 59 && text.trim().length > 2)
     return { error: 'The last two digits are seconds, up to 59' };
   if (hours > 0 && minutes > 59) return { error: 'Minutes go up to 59' };
   const value = hours * 3600 + minutes * 60 + seconds;

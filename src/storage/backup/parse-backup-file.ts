@@ -1,4 +1,4 @@
-import { JSONParser } from '@streamparser/json';
+import { parse } from 'jsonriver';
 import type { Pacer } from '@/lib/pacer';
 import { Refusal } from '@/lib/refusal';
 import type { PickedFile } from '@/services/files';
@@ -13,36 +13,34 @@ export async function parseBackupFile(
   file: PickedFile,
   pace: Pacer
 ): Promise<unknown> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  const parser = new JSONParser({ paths: ['$'] });
-  let document: unknown;
-  let opening = '';
-  parser.onValue = ({ value }) => (document = value);
+  // What a failure would mean at the point that reading has come to.
+  let cause = '';
 
-  for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
-    const bytes = await file.read(offset, CHUNK_BYTES);
-    let text: string;
-    try {
-      text = decoder.decode(bytes, { stream: true });
-    } catch {
-      throw new Refusal(
-        'This file is not UTF-8 text, so it cannot be read as a Chalkmile backup.'
-      );
+  async function* pieces(): AsyncGenerator<string> {
+    const decoder = new TextDecoder('utf-8', { fatal: true });
+    let opening = '';
+    for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
+      await pace(offset / file.size);
+      cause = 'This file could not be read. Try again.';
+      const bytes = await file.read(offset, CHUNK_BYTES);
+      cause =
+        'This file is not UTF-8 text, so it cannot be read as a Chalkmile backup.';
+      const text = decoder.decode(bytes, { stream: true });
+      opening ||= text.trimStart().slice(0, 1);
+      if (opening !== '' && opening !== '{') throw new Refusal(NOT_A_BACKUP);
+      cause = 'This file is damaged: it is not valid JSON.';
+      yield text;
     }
-    opening ||= text.trimStart().slice(0, 1);
-    if (opening !== '' && opening !== '{') throw new Refusal(NOT_A_BACKUP);
-    try {
-      // The parser would take a U+FEFF inside the user's text for a file's mark.
-      parser.write(text.replaceAll('\uFEFF', '\\uFEFF'));
-    } catch {
-      throw new Refusal('This file is damaged: it is not valid JSON.');
-    }
-    await pace(offset / file.size);
+    cause = opening
+      ? 'This file is cut short or damaged: its JSON does not end. Copy it again, or make a new export.'
+      : 'This file is empty.';
   }
-  if (opening === '') throw new Refusal('This file is empty.');
-  if (document === undefined)
-    throw new Refusal(
-      'This file is cut short: its end is missing. Copy it again, or make a new export.'
-    );
-  return document;
+
+  try {
+    let document: unknown;
+    for await (const soFar of parse(pieces())) document = soFar;
+    return document;
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal(cause);
+  }
 }
