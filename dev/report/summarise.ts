@@ -28,19 +28,22 @@ export function summarise(log: LogView): object {
     firstDay: days.at(0) ?? null,
     lastDay: days.at(-1) ?? null,
     liftBests: Object.fromEntries(
-      log.liftStandings().flatMap(({ exerciseId, e1rm, maxWeight }) =>
-        maxWeight
-          ? [
-              [
-                log.exercises.get(exerciseId).name,
-                {
-                  e1rmKg: e1rm && roundTo(e1rm.value, 2),
-                  maxWeightKg: roundTo(maxWeight.value, 2)
-                }
+      log
+        .liftStandings()
+        .flatMap(({ exerciseId, e1rm, maxWeight }) =>
+          maxWeight
+            ? [
+                [
+                  log.exercises.get(exerciseId).name,
+                  {
+                    e1rmKg: e1rm && roundTo(e1rm.value, 2),
+                    maxWeightKg: roundTo(maxWeight.value, 2)
+                  }
+                ]
               ]
-            ]
-          : []
-      )
+            : []
+        )
+        .sort()
     ),
     runBests: Object.fromEntries(
       log

@@ -15,8 +15,14 @@ export class Phone {
     return within.getByRole(role, { name, exact: true });
   }
 
+  /** A comma in the name also stands for the gap between two texts of a row. */
   button(name, within = this.page) {
-    return this.role('button', name, within);
+    const source = name.source ?? `^${name.replace(/[^\w ,]/g, '\\$&')}$`;
+    return this.role(
+      'button',
+      new RegExp(source.replace(/,( |$)/g, ',? ')),
+      within
+    );
   }
 
   /** An exercise's card, a section, or a labelled figure. */
@@ -34,6 +40,14 @@ export class Phone {
 
   async tap(name, within = this.page) {
     await this.button(name, within).first().click();
+  }
+
+  /** Two taps that both land before the screen can change. */
+  async doubleTap(name) {
+    await this.button(name).evaluate(button => [
+      button.click(),
+      button.click()
+    ]);
   }
 
   async choose(name, within = this.page) {
@@ -85,6 +99,10 @@ export class Phone {
       String(weight)
     );
     await this.field(`Set ${number} reps`, card).fill(String(reps));
+  }
+
+  readout() {
+    return this.page.getByTestId('Chart readout').filter({ visible: true });
   }
 
   tick(card, number) {

@@ -7,6 +7,7 @@ import {
   type ReactNode
 } from 'react';
 import { AppState, View } from 'react-native';
+import { ChartFontProvider } from '@/components/charts/chart-font';
 import { useApp } from '@/components/hooks/use-app';
 import type { Routes } from '@/components/navigation/routes';
 import { useScreenIsCovered } from '@/components/ui/overlay.store';
@@ -58,7 +59,9 @@ export function Shell(): ReactNode {
       <ErrorBoundary onError={() => setOpening(undefined)}>
         <BottomSheetModalProvider>
           <BehindOverlays>
-            <RootNavigator opening={opening} />
+            <ChartFontProvider>
+              <RootNavigator opening={opening} />
+            </ChartFontProvider>
           </BehindOverlays>
           <WelcomeSheet />
         </BottomSheetModalProvider>

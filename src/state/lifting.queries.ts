@@ -62,7 +62,12 @@ export function precedentOf(
   // A workout whose date is being changed is never its own precedent.
   const isEarlier = (ref: RecordRef): boolean =>
     ref.id !== workout.id && compareRefs(ref, workout) < 0;
-  if (last && (!isEarlier(last) || log.workouts.find(workout))) {
+  const { e1rm, maxWeight, mostReps, longestHold } = bests;
+  if (
+    [last, e1rm, maxWeight, mostReps, longestHold].some(
+      ref => ref && !isEarlier(ref)
+    )
+  ) {
     const earlier = log.sessions(exerciseId).filter(isEarlier);
     last = earlier.at(-1);
     bests = bestsOf(earlier);

@@ -151,7 +151,11 @@ test.each([
   ['not UTF-8', () => Buffer.from(`\uFEFF${text}`, 'utf16le')],
   ['cut short', () => text.slice(0, text.length / 2)],
   ['cut short', () => text.trimEnd().slice(0, -1)],
-  ['not valid JSON', () => text.replace('"sets":[', '"sets":[,')],
+  [
+    'not valid JSON',
+    () => text.replace('"sets":[', `"sets":[,${'1,'.repeat(200_000)}`)
+  ],
+  ['damaged', () => text.replace('"sets":[', '"sets":[,')],
   ['not valid JSON', () => text + text],
   [
     'newer version',

@@ -1,11 +1,10 @@
-import { useFont } from '@shopify/react-native-skia';
-import { useMemo, useState, type ReactNode } from 'react';
+import { use, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { CartesianChart, type ChartBounds } from 'victory-native';
 import type { Day } from '@/domain/time/day';
 import { usePalette } from '@/theme/theme-scope';
-import { FACES, FONT_FILES } from '@/theme/typography';
+import { ChartFontContext } from './chart-font';
 import { dayTicks } from './ticks';
 
 /** Where days and values fall on the canvas. */
@@ -59,7 +58,7 @@ export function DateChart({
   children
 }: DateChartProps): ReactNode {
   const palette = usePalette();
-  const font = useFont(FONT_FILES[FACES.medium], 12);
+  const font = use(ChartFontContext);
   const [bounds, setBounds] = useState<ChartBounds>();
   const [first, last] = [days[0], days[days.length - 1]];
   const room = Math.max(

@@ -104,7 +104,7 @@ export function TrendPanel<Source>({
       )}
       <Pressable
         role="button"
-        aria-label={`Selected: ${format(point.value)}, ${detail}`}
+        testID="Chart readout"
         aria-live="polite"
         onPress={() => onOpen(point.source)}
         className="min-h-12 flex-row items-center gap-2 rounded-md bg-inset px-3 py-1 active:opacity-60"

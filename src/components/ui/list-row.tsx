@@ -82,9 +82,7 @@ export function ListRow({
       {onPress ? (
         <Pressable
           role="button"
-          aria-label={[title, detail, value, valueDetail]
-            .filter(Boolean)
-            .join(', ')}
+
           onPress={() => onPress()}
           className={`${ROW} active:opacity-50`}
           {...accessibility}

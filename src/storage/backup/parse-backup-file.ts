@@ -4,6 +4,8 @@ import { Refusal } from '@/lib/refusal';
 import type { PickedFile } from '@/services/files';
 
 const CHUNK_BYTES = 64 * 1024;
+/** At some faults the parser only waits for more, to the end of the file. */
+const MAX_STALLED_PIECES = 4;
 
 export const NOT_A_BACKUP =
   'This file is not a Chalkmile backup. For a CSV or GPX file, use “Add history from another app”.';
@@ -15,6 +17,7 @@ export async function parseBackupFile(
 ): Promise<unknown> {
   // What a failure would mean at the point that reading has come to.
   let cause = '';
+  let stalledPieces = 0;
 
   async function* pieces(): AsyncGenerator<string> {
     const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -27,8 +30,12 @@ export async function parseBackupFile(
         'This file is not UTF-8 text, so it cannot be read as a Chalkmile backup.';
       const text = decoder.decode(bytes, { stream: true });
       opening ||= text.trimStart().slice(0, 1);
-      if (opening !== '' && opening !== '{') throw new Refusal(NOT_A_BACKUP);
-      cause = 'This file is damaged: it is not valid JSON.';
+      const foreign = opening !== '' && opening !== '{';
+      cause = foreign
+        ? NOT_A_BACKUP
+        : 'This file is damaged: it is not valid JSON.';
+      if (foreign || (/\S/.test(text) && ++stalledPieces > MAX_STALLED_PIECES))
+        return;
       yield text;
     }
     cause = opening
@@ -38,9 +45,12 @@ export async function parseBackupFile(
 
   try {
     let document: unknown;
-    for await (const soFar of parse(pieces())) document = soFar;
+    for await (const soFar of parse(pieces())) {
+      document = soFar;
+      stalledPieces = 0;
+    }
     return document;
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal(cause);
+  } catch {
+    throw new Refusal(cause);
   }
 }

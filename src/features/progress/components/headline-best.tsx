@@ -25,9 +25,7 @@ export function HeadlineBest({
   return (
     <Pressable
       role="button"
-      aria-label={[`${label}: ${value}`, source, method]
-        .filter(Boolean)
-        .join(', ')}
+
       onPress={onPress}
       className="flex-row items-center gap-3 active:opacity-50"
     >

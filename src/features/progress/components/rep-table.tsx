@@ -6,7 +6,6 @@ import { formatLift } from '@/domain/lifting/lift-format';
 import { repMaxesOf } from '@/domain/lifting/lift-history';
 import { formatDateOf } from '@/domain/time/time-format';
 import { formatEstimate } from '@/domain/units/unit-format';
-import { countOf } from '@/lib/numbers';
 import type { LiftViewProps } from './lift-view.types';
 
 const ROW = 'flex-row items-center gap-3 border-b border-border';
@@ -44,7 +43,7 @@ export function RepTable({
           <Pressable
             key={reps}
             role="button"
-            aria-label={`${countOf(reps, 'rep')}: ${lifted.join(', ')}, predicted ${predicted}`}
+            accessibilityHint="Reps, heaviest lifted, and predicted weight"
             disabled={!max}
             onPress={() => max && onOpen(max.workout)}
             className={`${ROW} min-h-11 py-1 active:opacity-50`}

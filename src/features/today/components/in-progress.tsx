@@ -24,7 +24,7 @@ function ResumeCard({ icon, title, time, screen }: ResumeCardProps): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={`${title}. Resume`}
+
       onPress={() => navigation.navigate(screen)}
       className="flex-row items-center gap-3 rounded-md border border-fill bg-tint px-4 py-3 active:opacity-60"
     >
