@@ -1,5 +1,11 @@
 import { memo, useState, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type TextInput
+} from 'react-native';
 import { Input } from '@/components/ui/input';
 import type { SetField } from '@/domain/lifting/draft.types';
 import { readField, valueText } from '@/domain/lifting/set-fields';
@@ -23,7 +29,7 @@ interface SetCellProps {
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, minHeight: 44, paddingHorizontal: 0, textAlign: 'center' }
+  cell: { minHeight: 44, paddingHorizontal: 0, textAlign: 'center' }
 });
 
 export const SetCell = memo(function SetCell({
@@ -42,35 +48,51 @@ export const SetCell = memo(function SetCell({
 }: SetCellProps): ReactNode {
   // What is being typed stays as typed ("62," or "130") until the user leaves.
   const [typed, setTyped] = useState<string | null>(null);
+  const [focused, setFocused] = useState(false);
   const current =
     typed !== null && readField(field, typed, unit).value === value;
   return (
-    <Input
-      ref={input}
-      label={label}
-      value={refused ?? (current ? typed : valueText(field, value, unit))}
-      placeholder={
-        valueText(field, placeholder, unit) ||
-        (field === 'durationSec' ? 'm:ss' : '')
-      }
-      onChangeText={text => {
-        setTyped(text);
-        onType(field, text);
-      }}
-      onFocus={() => onFocusChange(field)}
-      onBlur={() => {
-        setTyped(null);
-        onFocusChange(null);
-      }}
-      enterKeyHint={next ? 'next' : 'done'}
-      onSubmitEditing={() => next?.current?.focus()}
-      submitBehavior={next ? 'submit' : 'blurAndSubmit'}
-      inputMode={field === 'weightKg' ? 'decimal' : 'numeric'}
-      selectTextOnFocus
-      maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
-      invalid={invalid}
-      surface={done ? 'none' : 'inset'}
-      style={styles.cell}
-    />
+    <View className="flex-1">
+      <Input
+        ref={input}
+        label={label}
+        value={refused ?? (current ? typed : valueText(field, value, unit))}
+        placeholder={
+          valueText(field, placeholder, unit) ||
+          (field === 'durationSec' ? 'm:ss' : '')
+        }
+        onChangeText={text => {
+          setTyped(text);
+          onType(field, text);
+        }}
+        onFocus={() => {
+          setFocused(true);
+          onFocusChange(field);
+        }}
+        onBlur={() => {
+          setTyped(null);
+          setFocused(false);
+          onFocusChange(null);
+        }}
+        enterKeyHint={next ? 'next' : 'done'}
+        onSubmitEditing={() => next?.current?.focus()}
+        submitBehavior={next ? 'submit' : 'blurAndSubmit'}
+        inputMode={field === 'weightKg' ? 'decimal' : 'numeric'}
+        selectTextOnFocus
+        maxFontSizeMultiplier={COMPACT_TEXT_SCALE}
+        invalid={invalid}
+        surface={done ? 'none' : 'inset'}
+        style={styles.cell}
+      />
+      {Platform.OS === 'android' && !focused && (
+        // Android's centred field keeps any scroll or swipe that starts on it.
+        <Pressable
+          accessible={false}
+          focusable={false}
+          onPress={() => input.current?.focus()}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
   );
 });
