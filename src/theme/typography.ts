@@ -2,7 +2,7 @@ import { InstrumentSans_400Regular } from '@expo-google-fonts/instrument-sans/40
 import { InstrumentSans_500Medium } from '@expo-google-fonts/instrument-sans/500Medium';
 import { InstrumentSans_600SemiBold } from '@expo-google-fonts/instrument-sans/600SemiBold';
 import { InstrumentSans_700Bold } from '@expo-google-fonts/instrument-sans/700Bold';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 /** One face per weight: a phone cannot pick a loaded face by `fontWeight`. */
 export const FACES = {
@@ -55,3 +55,20 @@ export const TYPE = StyleSheet.create({
   // A line height pushes a one-line input's text off centre on iOS.
   input: role('medium', 15)
 });
+
+/** The height that Instrument Sans gives a line by itself, in ems. */
+const OWN_LINE_HEIGHT = 1.22;
+
+/**
+ * For text that shrinks to fit. A phone never shrinks a set line height, so in
+ * a box that is a hair too low it shrinks the text to 4 px. Margins take its place.
+ */
+export function shrinkable(style: TextStyle): TextStyle {
+  const { lineHeight, ...rest } = style;
+  if (Platform.OS === 'web' || !lineHeight || !rest.fontSize) return style;
+  return {
+    ...rest,
+    includeFontPadding: false,
+    marginVertical: (lineHeight - rest.fontSize * OWN_LINE_HEIGHT) / 2
+  };
+}

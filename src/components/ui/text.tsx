@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/theme-scope';
-import { COMPACT_TEXT_SCALE, TYPE } from '@/theme/typography';
+import { COMPACT_TEXT_SCALE, shrinkable, TYPE } from '@/theme/typography';
 
 interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: Exclude<keyof typeof TYPE, 'input'>;
@@ -24,7 +24,10 @@ export function Text({
   const fitted = compact || variant === 'readout' || variant === 'figure';
   return (
     <NativeText
-      style={[TYPE[variant], { color: palette[tone] }]}
+      style={[
+        fitted ? shrinkable(TYPE[variant]) : TYPE[variant],
+        { color: palette[tone] }
+      ]}
       {...(fitted && {
         numberOfLines: 1,
         adjustsFontSizeToFit: true,
