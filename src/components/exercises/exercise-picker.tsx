@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Exercise } from '@/domain/exercises/exercise.types';
 import { askToDropChanges } from '../forms/use-form-exit';
 import { Button } from '../ui/button';
@@ -55,6 +56,22 @@ function NewExercise({ name, onSaved, onCancel }: NewExerciseProps): ReactNode {
   );
 }
 
+function AddCustom({ onPress }: { onPress: () => void }): ReactNode {
+  // Above a keyboard there is only room for the matches.
+  if (useKeyboardState(({ isVisible }) => isVisible)) return null;
+  return (
+    <View className={FOOTER}>
+      <Button
+        grow
+        label="Add custom exercise"
+        variant="secondary"
+        icon={Plus}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
 /** The library in picker mode, where a custom exercise can be added too. */
 export function ExercisePicker({
   open,
@@ -103,15 +120,7 @@ export function ExercisePicker({
               />
             )}
           />
-          <View className={FOOTER}>
-            <Button
-              grow
-              label="Add custom exercise"
-              variant="secondary"
-              icon={Plus}
-              onPress={() => setNewName('')}
-            />
-          </View>
+          <AddCustom onPress={() => setNewName('')} />
         </>
       )}
     </Sheet>

@@ -14,6 +14,7 @@ import {
   type ReactNode
 } from 'react';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPRING } from '@/theme/motion';
 import { IconButton } from './icon-button';
@@ -91,6 +92,17 @@ function Content({ title, onClose, tall, children }: SheetProps): ReactNode {
   );
 }
 
+function TallContent(props: SheetProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  // The sheet then ends at the keyboard, which covers the home bar.
+  const typing = useKeyboardState(({ isVisible }) => isVisible);
+  return (
+    <View className="flex-1" style={{ paddingBottom: typing ? 0 : bottom }}>
+      <Content {...props} />
+    </View>
+  );
+}
+
 /** Its content is drawn outside the navigators, so it cannot use their hooks. */
 export function Sheet(props: SheetProps): ReactNode {
   const { open, onClose, tall, guarded } = props;
@@ -143,9 +155,7 @@ export function Sheet(props: SheetProps): ReactNode {
       backdropComponent={guarded ? InertBackdrop : Backdrop}
     >
       {tall ? (
-        <View className="flex-1" style={{ paddingBottom: insets.bottom }}>
-          <Content {...props} />
-        </View>
+        <TallContent {...props} />
       ) : (
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
