@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { Button, type ButtonVariant } from './button';
@@ -36,6 +36,8 @@ function give(answer: Answer): void {
 /** Shows whatever `ask` asks. */
 export function QuestionHost(): ReactNode {
   const { question } = useQuestion();
+  // Android can end the screens and keep the process, and answers need screens.
+  useEffect(() => () => useQuestion.setState({ question: null }), []);
   if (!question) return null;
   const { title, message, answers } = question;
   return (
