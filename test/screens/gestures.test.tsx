@@ -18,7 +18,12 @@ const gestureOf = component =>
     .gesture;
 
 describe('a History row', () => {
-  const row = () => screen.queryByRole('button', { name: /^Lower B, Sun 14/ });
+  const rows = () => screen.getAllByRole('button', { name: /\d Jun/ });
+  const row = () => rows()[0];
+  const words = () =>
+    rows().map(each =>
+      hosts(({ type }) => type === 'Text', each).map(text => text.children)
+    );
 
   test.each([
     [
@@ -38,12 +43,13 @@ describe('a History row', () => {
   ])('is deleted by %s, with an undo', async (_, remove) => {
     await mount(await samplePhone());
     await open('History');
+    const [newest] = words();
     remove();
     await settle();
-    expect(row()).toBeNull();
+    expect(words()).not.toContainEqual(newest);
 
     await tap('Undo');
-    expect(row()).toBeOnTheScreen();
+    expect(words()).toContainEqual(newest);
   });
 });
 
