@@ -4,11 +4,9 @@ import { createRoot } from '@/app/create-root';
 import { launch } from '@/state/app';
 import { createBrowserClock } from './browser/browser-clock';
 import { createBrowserFiles } from './browser/browser-files';
-import { createLocalStores } from './browser/local-stores';
 import { readOptions } from './browser/options';
 import { replayCourse } from './browser/replay-course';
-import { fillWithSample } from './sample/sample-log';
-import { createMemoryStores } from './stand-ins/memory-stores';
+import { openBrowserStores } from './browser/sample-stores';
 import { createScriptedLocation } from './stand-ins/scripted-location';
 import { watchStores } from './stand-ins/watched-stores';
 
@@ -31,13 +29,7 @@ declare global {
 export async function boot(): Promise<void> {
   const options = readOptions(window.location.search);
   const clock = createBrowserClock(options);
-  const { sample } = options;
-  // A browser keeps only about 5 MB, and a sample never touches the user's log.
-  const stores =
-    sample === 'month' || sample === 'decade'
-      ? createMemoryStores()
-      : createLocalStores(sample ?? 'log');
-  if (sample) await fillWithSample(stores, clock, sample);
+  const stores = await openBrowserStores(options, clock);
 
   const location = createScriptedLocation(options.permission);
   replayCourse(location, clock);

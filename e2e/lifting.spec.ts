@@ -212,3 +212,35 @@ test('a workout that was not logged at the time is added from History, with a ne
   await phone.choose('Runs');
   await expect(phone.text('No runs yet')).toBeVisible();
 });
+
+test('a keystroke or a tick draws only its own exercise again', async ({
+  phone,
+  page
+}) => {
+  await phone.open('sample');
+  await phone.tap('Start from template');
+  await phone.closeSheetWith(/^Upper A/);
+  const card = phone.group('Bench Press');
+  // React gives an element a new props object whenever its component renders.
+  const redrawn = () =>
+    page.evaluate(() => {
+      const names = new Set();
+      for (const element of document.querySelectorAll(
+        '[role=group]:has(input), [role=group]:has(input) *'
+      )) {
+        const props =
+          element[
+            Object.keys(element).find(key => key.startsWith('__reactProps'))
+          ];
+        if (element.seenProps !== props)
+          names.add(element.closest('[role=group]').ariaLabel);
+        element.seenProps = props;
+      }
+      return [...names];
+    });
+  expect(await redrawn()).toHaveLength(5);
+  await phone.field('Set 1 reps', card).fill('7');
+  expect(await redrawn()).toEqual(['Bench Press']);
+  await phone.tick(card, 1).click();
+  expect(await redrawn()).toEqual(['Bench Press']);
+});

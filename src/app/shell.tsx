@@ -32,7 +32,9 @@ function BehindOverlays({ children }: PropsWithChildren): ReactNode {
     <View
       collapsable={false}
       className="flex-1"
+      // The same for iOS, a browser and Android.
       accessibilityElementsHidden={covered}
+      {...{ inert: covered }}
       importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
     >
       {children}

@@ -1,4 +1,3 @@
-import { forEachPaced, stageOf } from '@/domain/history-import/pacing';
 import { findNew } from '@/domain/history-import/plan/find-new';
 import type { Findings } from '@/domain/history-import/plan/findings.types';
 import { planImport } from '@/domain/history-import/plan/plan-import';
@@ -17,7 +16,7 @@ import type {
   Reading,
   Source
 } from '@/domain/history-import/source.types';
-import { createPacer, type OnProgress, type Pacer } from '@/lib/pacer';
+import { stageOf, createPacer, type OnProgress, type Pacer } from '@/lib/pacer';
 import { Refusal } from '@/lib/refusal';
 import type { PickedFile } from '@/services/files';
 import type { App, LogView } from './app.types';
@@ -40,12 +39,8 @@ async function findNewIn(
   now: number,
   pacer: Pacer
 ): Promise<Findings> {
-  // A month at a time, since loading ten years at once would stall the screen.
-  for (const records of [log.workouts, log.runs]) {
-    await forEachPaced(records.months(), 1, stageOf(pacer, 0, 0), month =>
-      records.inMonth(month)
-    );
-  }
+  await log.workouts.preload(pacer);
+  await log.runs.preload(pacer);
   const existing = { workouts: log.workouts.all(), runs: log.runs.all() };
   return findNew(sources, existing, now, pacer);
 }

@@ -1,5 +1,6 @@
 import { isoMonth, type Day } from '@/domain/time/day';
 import { dayOf, type RecordRef } from '@/domain/time/stamp';
+import { forEachPaced, stageOf, type Pacer } from '@/lib/pacer';
 import { monthOf, readAll, readPart, type RecordOf } from './collections';
 import type { Vault } from './vault';
 
@@ -31,6 +32,13 @@ export class HistoryRepository<Type extends 'workouts' | 'runs'> {
   /** Reads the whole history. */
   all(): RecordOf<Type>[] {
     return readAll(this.vault, this.type);
+  }
+
+  /** Reads the whole history a month at a time, so that the screen can draw. */
+  async preload(pace: Pacer): Promise<void> {
+    await forEachPaced(this.months(), 1, stageOf(pace, 0, 0), month =>
+      this.inMonth(month)
+    );
   }
 
   /** Also finds a record whose date has changed since the ref was taken. */

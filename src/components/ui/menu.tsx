@@ -29,29 +29,36 @@ function Items({ items }: Pick<MenuProps, 'items'>): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <DropdownMenu.Content
+      asChild
       align="end"
       insets={{ top: top + 8, bottom: bottom + 8, left: 12, right: 12 }}
     >
-      <ThemeScope>
-        <View
-          className="min-w-52 overflow-hidden rounded-md border border-border bg-card"
-          style={SHADOW}
-        >
-          {items.map(({ label, icon, danger, onPress }) => (
-            <DropdownMenu.Item
-              key={label}
-              // After the menu has gone, so that it hands no state to a dialog.
-              onPress={() => setTimeout(() => onPress())}
-              className="min-h-12 flex-row items-center gap-3 px-4 active:opacity-50"
-            >
-              <Icon glyph={icon} size={18} tone={danger ? 'danger' : 'quiet'} />
-              <Text variant="medium" tone={danger ? 'danger' : 'ink'}>
-                {label}
-              </Text>
-            </DropdownMenu.Item>
-          ))}
-        </View>
-      </ThemeScope>
+      <View>
+        <ThemeScope>
+          <View
+            className="min-w-52 overflow-hidden rounded-md border border-border bg-card"
+            style={SHADOW}
+          >
+            {items.map(({ label, icon, danger, onPress }) => (
+              <DropdownMenu.Item
+                key={label}
+                // After the menu has gone, so that it hands no state to a dialog.
+                onPress={() => setTimeout(() => onPress())}
+                className="min-h-12 flex-row items-center gap-3 px-4 active:opacity-50"
+              >
+                <Icon
+                  glyph={icon}
+                  size={18}
+                  tone={danger ? 'danger' : 'quiet'}
+                />
+                <Text variant="medium" tone={danger ? 'danger' : 'ink'}>
+                  {label}
+                </Text>
+              </DropdownMenu.Item>
+            ))}
+          </View>
+        </ThemeScope>
+      </View>
     </DropdownMenu.Content>
   );
 }

@@ -1,9 +1,8 @@
-import type { Pacer } from '@/lib/pacer';
+import { forEachPaced, stageOf, type Pacer } from '@/lib/pacer';
 import { Refusal } from '@/lib/refusal';
 import { readCsv } from './csv/read-csv';
 import { parseTracks } from './gpx/parse-tracks';
 import { readTrack } from './gpx/read-track';
-import { forEachPaced, stageOf } from './pacing';
 import type { ImportContext, Reading } from './source.types';
 
 const MAX_MEGABYTES = 50;

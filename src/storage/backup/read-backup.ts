@@ -4,7 +4,7 @@ import type { PackedRoute } from '@/domain/running/run.types';
 import type { Settings } from '@/domain/settings';
 import { refOf } from '@/domain/time/stamp';
 import { groupBy } from '@/lib/collections';
-import type { Pacer } from '@/lib/pacer';
+import { stageOf, type Pacer } from '@/lib/pacer';
 import type { PickedFile } from '@/services/files';
 import type { Records } from '../change';
 import type { Rows } from './backup-format';
@@ -106,12 +106,10 @@ export async function readBackup(
   file: PickedFile,
   pace: Pacer
 ): Promise<Backup> {
-  const document = await parseBackupFile(file, fraction =>
-    pace(fraction * PARSE_SHARE)
-  );
+  const document = await parseBackupFile(file, stageOf(pace, 0, PARSE_SHARE));
   const { exportedAt, settings, rows } = await validateBackup(
     document,
-    fraction => pace(PARSE_SHARE + fraction * (1 - PARSE_SHARE))
+    stageOf(pace, PARSE_SHARE, 1)
   );
   const { workouts, draft } = nestLifting(rows);
   const { runs, routes, run } = nestRunning(rows);

@@ -16,12 +16,8 @@ export async function writeBackup(
   file: FileWriter,
   pace: Pacer
 ): Promise<void> {
-  for (const history of [log.workouts, log.runs]) {
-    for (const month of history.months()) {
-      history.inMonth(month);
-      await pace(0);
-    }
-  }
+  await log.workouts.preload(pace);
+  await log.runs.preload(pace);
   const collections = Object.entries(backupRows(log, inProgress));
   const total = sumOf(collections, ([, batches]) => batches.length);
   let done = 0;

@@ -1,7 +1,7 @@
 import { existingDay, type Day } from '@/domain/time/day';
 import { formatDay } from '@/domain/time/time-format';
-import type { Pacer } from '@/lib/pacer';
-import { forEachPaced, ROWS_PER_STEP } from '../pacing';
+import { forEachPaced, type Pacer } from '@/lib/pacer';
+import { ROWS_PER_STEP } from '../pacing';
 import { CellError } from './cell-error';
 import { splitDate, type DateParts } from './date-parts';
 import { monthReader } from './month-names';

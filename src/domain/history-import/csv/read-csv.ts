@@ -1,8 +1,8 @@
 import { dayOf, stampAt } from '@/domain/time/stamp';
 import { countOf } from '@/lib/numbers';
-import type { Pacer } from '@/lib/pacer';
+import { forEachPaced, stageOf, type Pacer } from '@/lib/pacer';
 import { Refusal } from '@/lib/refusal';
-import { forEachPaced, ROWS_PER_STEP, stageOf } from '../pacing';
+import { ROWS_PER_STEP } from '../pacing';
 import type { CsvSource, ImportContext } from '../source.types';
 import { memoised, oneLine } from '../text';
 import { CellError } from './cell-error';

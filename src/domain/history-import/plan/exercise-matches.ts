@@ -1,8 +1,8 @@
 import type { Exercise } from '@/domain/exercises/exercise.types';
 import { MAX_LENGTH } from '@/domain/limits';
-import type { Pacer } from '@/lib/pacer';
+import { forEachPaced, stageOf, type Pacer } from '@/lib/pacer';
 import { sameBuiltIn } from '../names/built-in-names';
-import { forEachPaced, ROWS_PER_STEP, stageOf } from '../pacing';
+import { ROWS_PER_STEP } from '../pacing';
 import type { SourceRow } from '../source.types';
 import { digest, shorten, textKey } from '../text';
 import { customExercise, type Usage } from './custom-exercise';

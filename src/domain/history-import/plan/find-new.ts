@@ -2,13 +2,8 @@ import type { Workout } from '@/domain/lifting/workout.types';
 import { RANGES } from '@/domain/limits';
 import type { Run } from '@/domain/running/run.types';
 import type { Stamp } from '@/domain/time/stamp';
-import type { Pacer } from '@/lib/pacer';
-import {
-  forEachPaced,
-  ROWS_PER_STEP,
-  stageOf,
-  WORKOUTS_PER_STEP
-} from '../pacing';
+import { forEachPaced, stageOf, type Pacer } from '@/lib/pacer';
+import { ROWS_PER_STEP, WORKOUTS_PER_STEP } from '../pacing';
 import type { CsvSource, Source } from '../source.types';
 import type { Findings, Origin, PendingWorkout } from './findings.types';
 import {

@@ -1,8 +1,7 @@
 import type { Exercise } from '@/domain/exercises/exercise.types';
 import { dayOf } from '@/domain/time/stamp';
 import { sumOf } from '@/lib/numbers';
-import type { Pacer } from '@/lib/pacer';
-import { stageOf } from '../pacing';
+import { stageOf, type Pacer } from '@/lib/pacer';
 import type { ImportContext } from '../source.types';
 import type { Findings } from './findings.types';
 import { createOmissions } from './omissions';

@@ -1,8 +1,8 @@
 import { inRange, RANGES } from '@/domain/limits';
 import { toStored } from '@/domain/units/units';
-import type { Pacer } from '@/lib/pacer';
+import { forEachPaced, type Pacer } from '@/lib/pacer';
 import { isTreadmill } from '../names/activity-words';
-import { forEachPaced, ROWS_PER_STEP } from '../pacing';
+import { ROWS_PER_STEP } from '../pacing';
 import { memoised } from '../text';
 import type { Findings } from './findings.types';
 import { writeFingerprint } from './fingerprint';

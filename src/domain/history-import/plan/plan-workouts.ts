@@ -1,7 +1,7 @@
 import type { Exercise } from '@/domain/exercises/exercise.types';
 import type { Workout } from '@/domain/lifting/workout.types';
-import type { Pacer } from '@/lib/pacer';
-import { forEachPaced, stageOf, WORKOUTS_PER_STEP } from '../pacing';
+import { forEachPaced, stageOf, type Pacer } from '@/lib/pacer';
+import { WORKOUTS_PER_STEP } from '../pacing';
 import type { Session } from '../source.types';
 import { matchExercises, matchKey } from './exercise-matches';
 import type { Findings, Part } from './findings.types';
