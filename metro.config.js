@@ -2,5 +2,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativewind } = require('nativewind/metro');
 
 module.exports = withNativewind(getDefaultConfig(__dirname), {
-  disableTypeScriptGeneration: true
+  disableTypeScriptGeneration: true,
+  globalClassNamePolyfill: false
 });

@@ -5,4 +5,7 @@ const { withNativewind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [dirname(__dirname)];
 
-module.exports = withNativewind(config, { disableTypeScriptGeneration: true });
+module.exports = withNativewind(config, {
+  disableTypeScriptGeneration: true,
+  globalClassNamePolyfill: false
+});

@@ -26,10 +26,12 @@ function clippedText(page) {
       .filter(element => element.checkVisibility() && !scrollsSideways(element))
       .filter(element => {
         const { left, right } = element.getBoundingClientRect();
-        const shortened =
-          getComputedStyle(element).textOverflow === 'ellipsis' &&
-          element.closest('button[aria-label*=","]');
+        const shortened = element.dataset.testid === 'Preview';
+        const text = new Range();
+        text.selectNodeContents(element);
         const overflows =
+          (text.getBoundingClientRect().width > right - left + 0.1 &&
+            getComputedStyle(element).whiteSpace === 'nowrap') ||
           element.scrollWidth > element.clientWidth + 1 ||
           element.scrollHeight > element.clientHeight + 6;
         return (

@@ -94,7 +94,7 @@ test('an exercise has its best set, rep table, records, recent sets and muscles'
   );
   await expect(phone.group('Muscles worked')).toContainText('Quads');
   const bestSet = phone.group('Best set').getByRole('button');
-  const [set] = (await bestSet.getAttribute('aria-label')).split(',');
+  const [set] = (await bestSet.innerText()).split('\n');
   await expect(phone.button(/^1,/, phone.group('Rep table'))).toContainText(
     set.split(' ×')[0]
   );

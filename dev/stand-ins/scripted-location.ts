@@ -12,7 +12,7 @@ export const PERMISSIONS = [
   'approximate',
   'off'
 ] as const;
-export type Permission = LocationAccess | 'foreground';
+type Permission = LocationAccess | 'foreground';
 
 export interface ScriptedLocation extends LocationSource {
   mode: TrackingMode | null;

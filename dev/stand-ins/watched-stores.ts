@@ -1,6 +1,6 @@
 import type { StoreProvider } from '@/services/key-value-store';
 
-export interface Access {
+interface Access {
   instance: string;
   key?: string;
   text?: string;

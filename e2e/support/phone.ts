@@ -66,7 +66,7 @@ export class Phone {
   }
 
   async back() {
-    await this.role('link', /back$/).click();
+    await this.tap('Back');
   }
 
   async menu(trigger, item, within = this.page) {

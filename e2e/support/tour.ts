@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-export const LONG_NAME =
+const LONG_NAME =
   'Single-Arm Half-Kneeling Landmine Press With Pause And Bands';
 
 /**

@@ -2,8 +2,13 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions
 } from '@react-navigation/native-stack';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ComponentType, ReactNode } from 'react';
+import { Platform } from 'react-native';
 import type { FeatureScreens, Routes } from '@/components/navigation/routes';
+import { useNavigator } from '@/components/navigation/use-navigator';
+import { IconButton } from '@/components/ui/icon-button';
+import { View } from '@/components/ui/styled';
 import { bodyScreens } from '@/features/body/body.screens';
 import { historyImportScreens } from '@/features/history-import/history-import.screens';
 import { historyScreens } from '@/features/history/history.screens';
@@ -36,7 +41,21 @@ export const SCREENS: FeatureScreens = {
 
 export const Stack = createNativeStackNavigator<Routes>();
 
+function BackButton(): ReactNode {
+  return (
+    <View className="pl-1">
+      <IconButton
+        label="Back"
+        icon={ArrowLeft}
+        onPress={useNavigator().goBack}
+      />
+    </View>
+  );
+}
+
 export const STACK_OPTIONS: NativeStackNavigationOptions = {
+  // A phone has its own back button. The browser's would fetch an image.
+  headerLeft: Platform.OS === 'web' ? () => <BackButton /> : undefined,
   headerShadowVisible: false,
   headerBackButtonDisplayMode: 'minimal',
   // The back button's menu would leave a form without asking.

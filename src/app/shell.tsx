@@ -6,12 +6,13 @@ import {
   type PropsWithChildren,
   type ReactNode
 } from 'react';
-import { AppState, View } from 'react-native';
+import { AppState } from 'react-native';
 import { ChartFontProvider } from '@/components/charts/chart-font';
 import { useApp } from '@/components/hooks/use-app';
 import type { Routes } from '@/components/navigation/routes';
 import { useScreenIsCovered } from '@/components/ui/overlay.store';
 import { QuestionHost } from '@/components/ui/question';
+import { View } from '@/components/ui/styled';
 import { WelcomeSheet } from '@/features/settings/components/welcome-sheet';
 import { prepareForBackground } from '@/state/app';
 import type { App } from '@/state/app.types';

@@ -1,10 +1,11 @@
 import { cx } from 'class-variance-authority';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/hooks/use-app';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { useToastFloor } from '@/components/ui/toast-floor.store';
 import type { Toast } from '@/state/app.types';
@@ -46,7 +47,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
           toast.failure ? 'bg-danger' : 'bg-fill'
         )}
       />
-      <Text variant="medium" className="flex-1 py-2">
+      <Text variant="medium" className="flex-1 py-2 pr-2">
         {toast.message}
       </Text>
       {toast.action && (

@@ -7,7 +7,7 @@ export type Activity = Workout | Run;
 
 export type HistoryFilter = 'all' | 'lifts' | 'runs';
 
-export interface HistoryPage {
+interface HistoryPage {
   /** Newest first, as are the activities within each. */
   months: { month: string; activities: Activity[] }[];
   complete: boolean;

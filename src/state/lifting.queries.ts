@@ -32,7 +32,7 @@ export function standingsByRecency(
 }
 
 /** What an exercise had come to before a workout. */
-export interface Precedent {
+interface Precedent {
   /** The done sets of the latest earlier workout with the exercise. */
   previous: LiftSet[];
   bests: LiftBests;
@@ -82,7 +82,7 @@ export function precedentOf(
   };
 }
 
-export interface NewLiftBest {
+interface NewLiftBest {
   exercise: Exercise;
   metric: Metric;
   mark: Mark;

@@ -4,12 +4,12 @@ import type { LogView } from './app.types';
 export function exerciseNames(
   log: LogView,
   entries: readonly { exerciseId: string }[]
-): string {
+): string[] {
   return [
     ...new Set(
       entries.map(({ exerciseId }) => log.exercises.get(exerciseId).name)
     )
-  ].join(', ');
+  ];
 }
 
 export function templateNameOf(
@@ -19,9 +19,11 @@ export function templateNameOf(
   return log.templates().find(({ id }) => id === templateId)?.name;
 }
 
+/** Its template's name, or else such as "Squat + 3 more". */
 export function workoutTitle(log: LogView, workout: Workout): string {
+  const [first = 'Workout', ...others] = exerciseNames(log, workout.exercises);
   return (
     templateNameOf(log, workout) ??
-    (exerciseNames(log, workout.exercises) || 'Workout')
+    (others.length > 0 ? `${first} +\u00a0${others.length}\u00a0more` : first)
   );
 }

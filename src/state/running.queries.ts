@@ -7,7 +7,7 @@ import {
 import type { Run } from '@/domain/running/run.types';
 import type { LogView } from './app.types';
 
-export interface RankedEffort {
+interface RankedEffort {
   effort: Effort;
   /** From 1, or null for a run that is left out of bests. */
   rank: number | null;
@@ -26,7 +26,7 @@ export function rankedEfforts(log: LogView, run: Run): RankedEffort[] {
   });
 }
 
-export interface NewRunBest {
+interface NewRunBest {
   effort: Effort;
   /** Null for a first result. */
   previous: Effort | null;

@@ -19,7 +19,7 @@ import type { App } from './app.types';
 import { occurrenceOf, precedentOf } from './lifting.queries';
 import { dismissToast, showProblem, showToast } from './toast.actions';
 
-export type DraftStore = StoreApi<{ draft: WorkoutDraft | null }>;
+type DraftStore = StoreApi<{ draft: WorkoutDraft | null }>;
 
 /** The edits of one workout, whether live, past or backdated. */
 export class WorkoutEditor {

@@ -31,7 +31,7 @@ export interface Change {
   closeRecording?: string;
 }
 
-export interface Repositories {
+interface Repositories {
   vault: Vault;
   derived: DerivedRepository;
   live: LiveRepository;

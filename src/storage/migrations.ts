@@ -1,5 +1,5 @@
 /** Takes data from one format version to the next. */
-export interface Migration {
+interface Migration {
   /** Gives the new value of one stored key. */
   storedValue(key: string, value: unknown): unknown;
   /** Gives the new form of one record in a backup. */

@@ -1,6 +1,7 @@
 import '@/theme/global.css';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Pressable, useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
+import { Pressable, View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { PALETTES } from '@/theme/palette';
 import { ThemeScope } from '@/theme/theme-scope';

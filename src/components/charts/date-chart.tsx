@@ -1,9 +1,9 @@
 import { use, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { CartesianChart, type ChartBounds } from 'victory-native';
 import type { Day } from '@/domain/time/day';
 import { usePalette } from '@/theme/theme-scope';
+import { View } from '../ui/styled';
 import { ChartFontContext } from './chart-font';
 import { dayTicks } from './ticks';
 

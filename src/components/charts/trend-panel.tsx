@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import type { DayPoint } from '@/domain/time/daily-series';
 import { formatDay } from '@/domain/time/time-format';
 import type { WeekTotal } from '@/domain/time/weeks';
 import { countOf } from '@/lib/numbers';
 import { Icon } from '../ui/icon';
 import { Segmented } from '../ui/segmented';
+import { Pressable, View } from '../ui/styled';
 import { Text } from '../ui/text';
 import { TrendChart } from './trend-chart';
 import { RANGE_NAMES, type Trend } from './use-trend';

@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Exercise } from '@/domain/exercises/exercise.types';
 import { Menu, type MenuItem } from '../ui/menu';
 import { DragGrip, moveItems } from '../ui/reorder-list';
+import { View } from '../ui/styled';
 import { Text } from '../ui/text';
 
 /** An exercise in a workout or a template that is being edited. */

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
   useDeferredValue,
@@ -7,7 +6,6 @@ import {
   type ReactElement,
   type ReactNode
 } from 'react';
-import { View } from 'react-native';
 import { CATEGORY_LABELS } from '@/domain/exercises/exercise-labels';
 import {
   compareNames,
@@ -20,13 +18,13 @@ import {
 } from '@/domain/exercises/exercise.types';
 import { standingsByRecency } from '@/state/lifting.queries';
 import { useLog } from '../hooks/use-log';
-import { useScrollReset } from '../hooks/use-scroll-reset';
 import { Button } from '../ui/button';
 import { Chip, ChipGroup } from '../ui/chips';
 import { EmptyState } from '../ui/empty-state';
-import { FLASH_LIST_PROPS } from '../ui/screen';
+import { LongList } from '../ui/long-list';
 import { SearchField } from '../ui/search-field';
 import { SectionHeading } from '../ui/section';
+import { View } from '../ui/styled';
 
 const RECENT_COUNT = 8;
 
@@ -94,7 +92,6 @@ export function ExerciseList({
       )
     ];
   }, [category, log, mode, query]);
-  const list = useScrollReset<string | Exercise>(`${category}:${query}`);
 
   return (
     <View className="flex-1">
@@ -120,12 +117,9 @@ export function ExerciseList({
           ))}
         </ChipGroup>
       </View>
-      <FlashList
-        {...FLASH_LIST_PROPS}
-        ref={list}
+      <LongList
+        filter={`${category}:${query}`}
         data={rows}
-        keyExtractor={row => (typeof row === 'string' ? row : row.id)}
-        getItemType={row => typeof row}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <SectionHeading spaced title={item} />

@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Exercise } from '@/domain/exercises/exercise.types';
 import { askToDropChanges } from '../forms/use-form-exit';
 import { Button } from '../ui/button';
 import { Sheet } from '../ui/sheet';
+import { View } from '../ui/styled';
 import { ExerciseFields } from './exercise-fields';
 import { ExerciseList } from './exercise-list';
 import { ExerciseRow } from './exercise-row';
@@ -37,7 +38,7 @@ function NewExercise({ name, onSaved, onCancel }: NewExerciseProps): ReactNode {
     <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-4 px-4 pb-4"
+        contentContainerStyle={{ gap: 16, padding: 16, paddingTop: 0 }}
       >
         <ExerciseFields form={form} />
       </ScrollView>

@@ -12,7 +12,7 @@ import {
   type Shape
 } from './shape';
 
-export type FigureSide = 'front' | 'back';
+type FigureSide = 'front' | 'back';
 
 interface Figure {
   outline: string;

@@ -4,7 +4,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronsLeft from 'lucide-react-native/icons/chevrons-left';
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
 import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import {
   addMonths,
   dayFromIso,
@@ -14,6 +13,7 @@ import {
 } from '@/domain/time/day';
 import { formatDay } from '@/domain/time/time-format';
 import { IconButton } from '../ui/icon-button';
+import { Pressable, View } from '../ui/styled';
 import { Text } from '../ui/text';
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];

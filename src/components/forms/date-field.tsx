@@ -1,11 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import type { Day } from '@/domain/time/day';
 import { formatDay } from '@/domain/time/time-format';
 import { useToday } from '../hooks/use-now';
 import { Icon } from '../ui/icon';
 import { Sheet } from '../ui/sheet';
+import { Pressable } from '../ui/styled';
 import { Text } from '../ui/text';
 import { Calendar } from './calendar';
 import { Field } from './field';

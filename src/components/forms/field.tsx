@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import { entriesOf } from '@/lib/collections';
 import { Chip, ChipGroup } from '../ui/chips';
 import { Input, type InputProps } from '../ui/input';
 import { Segmented, type ChoiceProps } from '../ui/segmented';
+import { View } from '../ui/styled';
 import { Text } from '../ui/text';
 
 interface FieldProps extends PropsWithChildren {

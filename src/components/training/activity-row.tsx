@@ -37,7 +37,6 @@ export function ActivityRow({
     const { doneSets, volumeKg } = totalsOf(activity);
     return (
       <ListRow
-        truncate
         icon={Dumbbell}
         pressIcon={null}
         title={workoutTitle(log, activity)}
@@ -53,7 +52,6 @@ export function ActivityRow({
   const { durationSec, distanceM } = activity;
   return (
     <ListRow
-      truncate
       icon={Footprints}
       pressIcon={null}
       title={runTitle(activity)}

@@ -1,11 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import type { ExerciseKind } from '@/domain/exercises/exercise.types';
 import { describeEstimate, formatSet } from '@/domain/lifting/lift-format';
 import type { LiftSet } from '@/domain/lifting/workout.types';
 import { useSettings } from '../hooks/use-log';
 import { Icon } from '../ui/icon';
+import { Pressable, View } from '../ui/styled';
 import { Tag } from '../ui/tag';
 import { Text } from '../ui/text';
 

@@ -13,9 +13,11 @@ export function TemplateRow({
 }: { template: Template } & Partial<ListRowProps>): ReactNode {
   return (
     <ListRow
-      truncate
+      preview
       title={template.name}
-      detail={exerciseNames(useLog(), template.items) || 'No exercises'}
+      detail={
+        exerciseNames(useLog(), template.items).join(', ') || 'No exercises'
+      }
       {...row}
     />
   );

@@ -1,8 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from './icon';
+import { View } from './styled';
 import { Text } from './text';
 
 interface BannerProps extends PropsWithChildren {

@@ -1,6 +1,5 @@
 import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -9,6 +8,7 @@ import Animated, {
 import { SPRING } from '@/theme/motion';
 import type { Tone } from '@/theme/palette';
 import { Icon, type Glyph } from './icon';
+import { Pressable, View } from './styled';
 import { Text } from './text';
 
 const TONES = {

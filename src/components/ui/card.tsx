@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './styled';
 
 export function Card({ children }: PropsWithChildren): ReactNode {
   return (

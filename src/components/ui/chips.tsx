@@ -1,7 +1,7 @@
 import { cx } from 'class-variance-authority';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { Pressable, View } from './styled';
 import { Text } from './text';
 
 interface ChipProps {

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { View } from './styled';
 import { Text } from './text';
 
 interface EmptyStateProps extends PropsWithChildren {

@@ -1,7 +1,7 @@
 import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { Pressable } from './styled';
 
 export const ICON_TARGET =
   'h-12 w-11 items-center justify-center rounded-md active:opacity-50';

@@ -1,8 +1,9 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View, type AccessibilityProps } from 'react-native';
+import { type AccessibilityProps } from 'react-native';
 import type { Tone } from '@/theme/palette';
 import { Icon, type Glyph } from './icon';
+import { Pressable, View } from './styled';
 import { Text } from './text';
 
 export interface ListRowProps extends Pick<
@@ -17,8 +18,8 @@ export interface ListRowProps extends Pick<
   valueDetail?: string;
   valueDetailTone?: Tone;
   icon?: Glyph;
-  /** Cuts the title and the detail to one line each. */
-  truncate?: boolean;
+  /** The detail is only the first line of something longer. */
+  preview?: boolean;
   onPress?: () => void;
   /** What a press is shown to do. Null shows nothing. */
   pressIcon?: Glyph | null;
@@ -36,13 +37,12 @@ export function ListRow({
   valueDetail,
   valueDetailTone = 'quiet',
   icon,
-  truncate,
+  preview,
   onPress,
   trailing,
   pressIcon = trailing ? null : ChevronRight,
   ...accessibility
 }: ListRowProps): ReactNode {
-  const lines = truncate ? 1 : undefined;
   const content = (
     <>
       {icon && (
@@ -51,11 +51,16 @@ export function ListRow({
         </View>
       )}
       <View className="flex-1 gap-0.5">
-        <Text variant="medium" tone={titleTone} numberOfLines={lines}>
+        <Text variant="medium" tone={titleTone}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="small" tone="quiet" numberOfLines={lines}>
+          <Text
+            variant="small"
+            tone="quiet"
+            numberOfLines={preview ? 1 : undefined}
+            testID={preview ? 'Preview' : undefined}
+          >
             {detail}
           </Text>
         ) : null}

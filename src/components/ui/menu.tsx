@@ -1,13 +1,14 @@
 import * as DropdownMenu from '@rn-primitives/dropdown-menu';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOW } from '@/theme/palette';
 import { ThemeScope } from '@/theme/theme-scope';
 import { Icon, type Glyph } from './icon';
 import { ICON_TARGET } from './icon-button';
 import { useCoversScreen } from './overlay.store';
+import { Pressable, View } from './styled';
 import { Text } from './text';
 
 export interface MenuItem {
@@ -41,19 +42,21 @@ function Items({ items }: Pick<MenuProps, 'items'>): ReactNode {
           >
             {items.map(({ label, icon, danger, onPress }) => (
               <DropdownMenu.Item
+                asChild
                 key={label}
                 // After the menu has gone, so that it hands no state to a dialog.
                 onPress={() => setTimeout(() => onPress())}
-                className="min-h-12 flex-row items-center gap-3 px-4 active:opacity-50"
               >
-                <Icon
-                  glyph={icon}
-                  size={18}
-                  tone={danger ? 'danger' : 'quiet'}
-                />
-                <Text variant="medium" tone={danger ? 'danger' : 'ink'}>
-                  {label}
-                </Text>
+                <Pressable className="min-h-12 flex-row items-center gap-3 px-4 active:opacity-50">
+                  <Icon
+                    glyph={icon}
+                    size={18}
+                    tone={danger ? 'danger' : 'quiet'}
+                  />
+                  <Text variant="medium" tone={danger ? 'danger' : 'ink'}>
+                    {label}
+                  </Text>
+                </Pressable>
               </DropdownMenu.Item>
             ))}
           </View>
@@ -71,12 +74,10 @@ export function Menu({
 }: MenuProps): ReactNode {
   return (
     <DropdownMenu.Root onOpenChange={open => open && Keyboard.dismiss()}>
-      <DropdownMenu.Trigger
-        role="button"
-        aria-label={label}
-        className={triggerClassName}
-      >
-        {children ?? <Icon glyph={Ellipsis} />}
+      <DropdownMenu.Trigger asChild role="button" aria-label={label}>
+        <Pressable className={triggerClassName}>
+          {children ?? <Icon glyph={Ellipsis} />}
+        </Pressable>
       </DropdownMenu.Trigger>
       <DropdownMenu.Portal>
         {/* A browser closes the menu on an outside tap by itself. */}

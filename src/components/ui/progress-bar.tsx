@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './styled';
 import { Text } from './text';
 
 export function ProgressBar({

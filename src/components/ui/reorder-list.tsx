@@ -10,7 +10,6 @@ import {
   type ReactNode
 } from 'react';
 import {
-  Pressable,
   type FlatList,
   type ScrollView,
   type ScrollViewProps
@@ -26,6 +25,7 @@ import { Icon } from './icon';
 import { ICON_TARGET } from './icon-button';
 import type { MenuItem } from './menu';
 import { FOOTER_CLEARANCE, LIST_PROPS } from './screen';
+import { Pressable } from './styled';
 
 /** The list's pan cancels any tap or swipe, so it waits for a clear move. */
 const PAN_SLOP = 12;

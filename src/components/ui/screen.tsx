@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from './styled';
 import { Text } from './text';
 import { useSetsToastFloor } from './toast-floor.store';
 
@@ -18,13 +19,6 @@ export const LIST_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   showsVerticalScrollIndicator: false
 } as const;
-
-export const FLASH_LIST_PROPS = {
-  ...LIST_PROPS,
-  onScrollBeginDrag: (): void => Keyboard.dismiss(),
-  // Otherwise a row that is added at the top starts out of view.
-  maintainVisibleContentPosition: { disabled: true }
-};
 
 interface ScreenProps extends PropsWithChildren {
   /** The large title of a tab's first screen, which has no native header. */

@@ -1,10 +1,10 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Input } from './input';
+import { View } from './styled';
 
 interface SearchFieldProps {
   label: string;

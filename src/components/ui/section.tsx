@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './styled';
 import { Text } from './text';
 
 /** The small uppercase heading above a list. */

@@ -1,7 +1,7 @@
 import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import { entriesOf } from '@/lib/collections';
+import { Pressable, View } from './styled';
 import { Text } from './text';
 
 export interface ChoiceProps<Value extends string> {

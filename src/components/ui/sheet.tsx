@@ -13,13 +13,14 @@ import {
   type PropsWithChildren,
   type ReactNode
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPRING } from '@/theme/motion';
 import { IconButton } from './icon-button';
 import { InSheetContext } from './input';
 import { useCoversScreen } from './overlay.store';
+import { View } from './styled';
 import { Text } from './text';
 
 interface SheetProps extends PropsWithChildren {
@@ -148,6 +149,8 @@ export function Sheet(props: SheetProps): ReactNode {
       enableDynamicSizing={!tall}
       enablePanDownToClose={!guarded}
       enableContentPanningGesture={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBehavior={tall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
       backgroundComponent={Background}

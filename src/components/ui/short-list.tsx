@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from './button';
+import { View } from './styled';
 
 const STEP = 20;
 

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '@/theme/palette';
+import { View } from './styled';
 import { Text } from './text';
 
 interface StatProps {

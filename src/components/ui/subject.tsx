@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Section } from './section';
+import { View } from './styled';
 import { Text } from './text';
 
 /** The name of what a screen is about, as its first line. */

@@ -5,7 +5,6 @@ import {
   type PropsWithChildren,
   type ReactNode
 } from 'react';
-import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -15,6 +14,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { SPRING } from '@/theme/motion';
 import { Icon } from './icon';
+import { View } from './styled';
 import { Text } from './text';
 
 const DELETE_AT = -96;

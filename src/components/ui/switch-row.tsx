@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { Switch } from 'react-native';
 import { usePalette } from '@/theme/theme-scope';
+import { View } from './styled';
 import { Text } from './text';
 
 interface SwitchRowProps {

@@ -1,6 +1,6 @@
 import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View } from './styled';
 import { Text } from './text';
 
 export function Tag({

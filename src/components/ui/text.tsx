@@ -6,13 +6,18 @@ import {
 import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/theme-scope';
 import { COMPACT_TEXT_SCALE, shrinkable, TYPE } from '@/theme/typography';
+import { withClassName } from './styled';
 
 interface TextProps extends Omit<NativeTextProps, 'style'> {
   variant?: Exclude<keyof typeof TYPE, 'input'>;
   tone?: Tone;
+  /** For layout only. */
+  className?: string;
   /** For text in a fixed space: one line, which large text enlarges less. */
   compact?: boolean;
 }
+
+const PlacedText = withClassName(NativeText);
 
 export function Text({
   variant = 'body',
@@ -22,8 +27,9 @@ export function Text({
 }: TextProps): ReactNode {
   const palette = usePalette();
   const fitted = compact || variant === 'readout' || variant === 'figure';
+  const Element = props.className === undefined ? NativeText : PlacedText;
   return (
-    <NativeText
+    <Element
       style={[
         fitted ? shrinkable(TYPE[variant]) : TYPE[variant],
         { color: palette[tone] }

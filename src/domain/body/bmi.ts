@@ -2,7 +2,7 @@ import { roundTo } from '@/lib/numbers';
 
 const NORMAL = { min: 18.5, max: 24.9 };
 
-export type BmiCategory = 'under' | 'normal' | 'over' | 'obese';
+type BmiCategory = 'under' | 'normal' | 'over' | 'obese';
 
 const squareMetres = (heightCm: number): number => (heightCm / 100) ** 2;
 

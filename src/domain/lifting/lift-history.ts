@@ -30,7 +30,7 @@ export function recordHistory(
     .reverse();
 }
 
-export interface DatedLift {
+interface DatedLift {
   lift: Lift;
   workout: RecordRef;
 }

@@ -59,7 +59,7 @@ export function withTyped(
   };
 }
 
-export interface SetProblem {
+interface SetProblem {
   field: SetField;
   message: string;
 }

@@ -1,6 +1,6 @@
 import type { WorkoutExercise } from './workout.types';
 
-export interface WorkoutTotals {
+interface WorkoutTotals {
   doneSets: number;
   notDoneSets: number;
   reps: number;

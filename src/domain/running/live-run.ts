@@ -18,7 +18,7 @@ export interface LiveRun {
 }
 
 /** The recording's timeline if it ended at `now`, or at its current pause. */
-export function timelineOf(
+function timelineOf(
   { startedAt, pauses, pausedAt }: Recording,
   now: number
 ): Timeline {

@@ -1,6 +1,6 @@
 import { lengthOf, secondsBetween, type Track } from './track';
 
-export interface Split {
+interface Split {
   metres: number;
   seconds: number;
   /** The active time from the start to the end of the split. */

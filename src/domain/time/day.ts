@@ -5,7 +5,7 @@ export const DAY_MS = 24 * HOUR_MS;
 /** A calendar day in no time zone, counted from 1 January 1970. */
 export type Day = number;
 
-export interface DayParts {
+interface DayParts {
   year: number;
   /** 1 to 12. */
   month: number;

@@ -14,7 +14,7 @@ import {
 } from './backup-format';
 import { NOT_A_BACKUP } from './parse-backup-file';
 
-export interface ValidBackup {
+interface ValidBackup {
   exportedAt: number;
   settings: z.infer<typeof backupSettingsSchema>;
   rows: Rows;

@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { TrendPanel } from '@/components/charts/trend-panel';
 import { useTrend } from '@/components/charts/use-trend';
 import { AXES } from '@/components/charts/value-axes';
@@ -12,8 +10,10 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
-import { FLASH_LIST_PROPS, Screen } from '@/components/ui/screen';
+import { LongList } from '@/components/ui/long-list';
+import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section';
+import { View } from '@/components/ui/styled';
 import type { Measurement } from '@/domain/body/measurement.types';
 import { weightSeries } from '@/domain/body/weight-series';
 import type { DayPoint } from '@/domain/time/daily-series';
@@ -70,10 +70,8 @@ export function BodyScreen({ navigation }: ScreenProps<'Body'>): ReactNode {
         />
       }
     >
-      <FlashList
-        {...FLASH_LIST_PROPS}
+      <LongList
         data={newestFirst}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ListRow
             title={formatDay(dayFromIso(item.date))}

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { DateField } from '@/components/forms/date-field';
 import { NumberField } from '@/components/forms/entry-field';
 import { useNumberEntries } from '@/components/forms/use-entry';
@@ -10,6 +9,7 @@ import type { ScreenProps } from '@/components/navigation/routes';
 import { ScreenHeader } from '@/components/navigation/screen-header';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { View } from '@/components/ui/styled';
 import type { Measurement } from '@/domain/body/measurement.types';
 import { dayFromIso, isoDay } from '@/domain/time/day';
 import { todayOf } from '@/services/clock';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ChipsField } from '@/components/forms/field';
 import { Section } from '@/components/ui/section';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import type {
   ImportChoices,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Screen } from '@/components/ui/screen';
+import { View } from '@/components/ui/styled';
 import { Subject } from '@/components/ui/subject';
 import { Text } from '@/components/ui/text';
 import { unanswered } from '@/domain/history-import/plan/questions';

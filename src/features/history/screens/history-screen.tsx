@@ -1,13 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useApp } from '@/components/hooks/use-app';
 import { useLog } from '@/components/hooks/use-log';
-import { useScrollReset } from '@/components/hooks/use-scroll-reset';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { useNavigator } from '@/components/navigation/use-navigator';
 import { ActivityRow, openActivity } from '@/components/training/activity-row';
@@ -16,9 +13,11 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { Menu } from '@/components/ui/menu';
-import { FLASH_LIST_PROPS, Screen } from '@/components/ui/screen';
+import { LongList } from '@/components/ui/long-list';
+import { Screen } from '@/components/ui/screen';
 import { SectionHeading } from '@/components/ui/section';
 import { Segmented } from '@/components/ui/segmented';
+import { View } from '@/components/ui/styled';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
 import { dayFromIso } from '@/domain/time/day';
 import { formatDay } from '@/domain/time/time-format';
@@ -68,7 +67,6 @@ export function HistoryScreen({
   const start = useStartWorkout();
   const [filter, setFilter] = useState<HistoryFilter>('all');
   const [count, setCount] = useState(PAGE_SIZE);
-  const list = useScrollReset<string | Activity>(filter);
   const { rows, complete } = useMemo(() => {
     const page = historyPage(log, filter, count);
     return {
@@ -109,13 +107,10 @@ export function HistoryScreen({
           onChange={setFilter}
         />
       </View>
-      <FlashList
-        {...FLASH_LIST_PROPS}
-        ref={list}
+      <LongList
+        filter={filter}
         testID="History list"
         data={rows}
-        keyExtractor={row => (typeof row === 'string' ? row : row.id)}
-        getItemType={row => typeof row}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <SectionHeading

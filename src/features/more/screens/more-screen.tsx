@@ -3,10 +3,10 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
+import { View } from '@/components/ui/styled';
 
 const DESTINATIONS = [
   {

@@ -1,17 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useApp } from '@/components/hooks/use-app';
 import { useLog } from '@/components/hooks/use-log';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
-import { FLASH_LIST_PROPS, Screen } from '@/components/ui/screen';
+import { LongList } from '@/components/ui/long-list';
+import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { View } from '@/components/ui/styled';
 import { searchNotes } from '@/domain/notes/note-search';
 import type { Note } from '@/domain/notes/note.types';
 import { stampAt } from '@/domain/time/stamp';
@@ -58,13 +58,12 @@ export function NotebookScreen({
       <View className="px-4 py-2">
         <SearchField label="Search notes" value={query} onChange={setQuery} />
       </View>
-      <FlashList
-        {...FLASH_LIST_PROPS}
+      <LongList
+        filter={query}
         data={searchNotes(notes, query)}
-        keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <ListRow
-            truncate
+            preview
             title={item.title.trim() || 'Untitled'}
             detail={detailOf(item)}
             onPress={() =>

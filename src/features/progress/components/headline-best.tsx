@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
+import { Pressable, View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 
 interface HeadlineBestProps {

@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLog } from '@/components/hooks/use-log';
 import { useNavigator } from '@/components/navigation/use-navigator';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
 import { SearchField } from '@/components/ui/search-field';
 import { Section } from '@/components/ui/section';
 import { ShortList } from '@/components/ui/short-list';
+import { View } from '@/components/ui/styled';
 import { beats } from '@/domain/lifting/estimate';
 import { marksOf } from '@/domain/lifting/lift-bests';
 import { formatChange, formatMetric } from '@/domain/lifting/lift-format';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { FIGURE_SIZE, FIGURES } from '@/components/figure/figure';
 import { Section } from '@/components/ui/section';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { listMuscles } from '@/domain/exercises/exercise-labels';
 import type { Exercise } from '@/domain/exercises/exercise.types';

@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { predictWeight } from '@/domain/lifting/estimate';
 import { formatLift } from '@/domain/lifting/lift-format';

@@ -1,12 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { WeekChart } from '@/components/charts/week-chart';
 import { useLog } from '@/components/hooks/use-log';
 import { useToday } from '@/components/hooks/use-now';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { dayFromIso, mondayOf } from '@/domain/time/day';
 import { formatDay } from '@/domain/time/time-format';

@@ -1,10 +1,10 @@
 import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/hooks/use-app';
 import { useSettings } from '@/components/hooks/use-log';
 import { useNow } from '@/components/hooks/use-now';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import {
   elapsedSeconds,

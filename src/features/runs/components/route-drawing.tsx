@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
+import { View } from '@/components/ui/styled';
 import {
   linesOf,
   projectTrack,

@@ -4,11 +4,11 @@ import {
   type PropsWithChildren,
   type ReactNode
 } from 'react';
-import { View } from 'react-native';
 import { useApp } from '@/components/hooks/use-app';
 import { useLog } from '@/components/hooks/use-log';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/styled';
 import { NotesSection, Subject } from '@/components/ui/subject';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { Tag } from '@/components/ui/tag';

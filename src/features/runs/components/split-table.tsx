@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSettings } from '@/components/hooks/use-log';
 import { Section } from '@/components/ui/section';
 import { ShortList } from '@/components/ui/short-list';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { splitsOf } from '@/domain/running/splits';
 import type { Track } from '@/domain/running/track';

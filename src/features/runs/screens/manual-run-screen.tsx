@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { DateField } from '@/components/forms/date-field';
 import { EntryField, NumberField } from '@/components/forms/entry-field';
 import { SegmentedField } from '@/components/forms/field';
@@ -15,6 +14,7 @@ import { Card } from '@/components/ui/card';
 import { Chip, ChipGroup } from '@/components/ui/chips';
 import { Screen } from '@/components/ui/screen';
 import { Stat, StatRow } from '@/components/ui/stats';
+import { View } from '@/components/ui/styled';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { DISTANCE_LABELS, RUN_TYPE_LABELS } from '@/domain/running/run-labels';
 import { STANDARD_DISTANCES } from '@/domain/running/run.types';

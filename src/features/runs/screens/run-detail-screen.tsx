@@ -1,13 +1,13 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useApp } from '@/components/hooks/use-app';
 import { useLog } from '@/components/hooks/use-log';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { DeletedRecord } from '@/components/training/deleted-record';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { View } from '@/components/ui/styled';
 import { refOf } from '@/domain/time/stamp';
 import { deleteActivity } from '@/state/history.actions';
 import { RunReport } from '../components/run-report';

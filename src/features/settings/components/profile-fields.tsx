@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Field, SegmentedField } from '@/components/forms/field';
 import { Input } from '@/components/ui/input';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { describeHeightRange } from '@/domain/body/height';
 import type { Settings } from '@/domain/settings';

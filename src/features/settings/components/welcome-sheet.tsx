@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { askToDropChanges } from '@/components/forms/use-form-exit';
 import { useApp } from '@/components/hooks/use-app';
 import { useSettings } from '@/components/hooks/use-log';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { lengthUnitOf } from '@/domain/body/height';
 import { updateSettings } from '@/state/settings.actions';

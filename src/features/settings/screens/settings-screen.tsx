@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useApp } from '@/components/hooks/use-app';
 import { useLog } from '@/components/hooks/use-log';
 import type { ScreenProps } from '@/components/navigation/routes';
@@ -7,6 +6,7 @@ import { Banner } from '@/components/ui/banner';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { View } from '@/components/ui/styled';
 import { formatHeight, lengthUnitOf } from '@/domain/body/height';
 import type { Settings } from '@/domain/settings';
 import { countOf } from '@/lib/numbers';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import {
   ExerciseCard,
   ExerciseCardHeader
 } from '@/components/exercises/exercise-card';
 import { NumberField } from '@/components/forms/entry-field';
 import { useLog } from '@/components/hooks/use-log';
+import { View } from '@/components/ui/styled';
 import type { TemplateForm } from '../hooks/use-template-form';
 
 interface TemplateItemCardProps {

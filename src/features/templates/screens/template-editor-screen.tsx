@@ -1,6 +1,5 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { ExercisePicker } from '@/components/exercises/exercise-picker';
 import { LimitedTextField } from '@/components/forms/limited-text-field';
 import { useFormExit } from '@/components/forms/use-form-exit';
@@ -11,6 +10,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ReorderList } from '@/components/ui/reorder-list';
 import { Screen } from '@/components/ui/screen';
+import { View } from '@/components/ui/styled';
 import { MAX_LENGTH } from '@/domain/limits';
 import { saveChange } from '@/state/saving';
 import { showToast } from '@/state/toast.actions';

@@ -1,8 +1,8 @@
 import { Canvas, Group, Path } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { FIGURE_SIZE, FIGURES, muscleAt } from '@/components/figure/figure';
+import { View } from '@/components/ui/styled';
 import { MUSCLE_LABELS } from '@/domain/exercises/exercise-labels';
 import type { MuscleId } from '@/domain/exercises/exercise.types';
 import type { MuscleRecovery } from '@/domain/recovery/recovery';

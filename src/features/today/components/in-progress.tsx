@@ -1,12 +1,12 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/hooks/use-app';
 import { useNow, useStopwatch } from '@/components/hooks/use-now';
 import { useNavigator } from '@/components/navigation/use-navigator';
 import { Icon, type Glyph } from '@/components/ui/icon';
+import { Pressable, View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { elapsedSeconds } from '@/domain/running/live-run';
 import type { Recording } from '@/domain/running/recording.types';

@@ -1,10 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useLog } from '@/components/hooks/use-log';
 import { useNow } from '@/components/hooks/use-now';
 import { useNavigator } from '@/components/navigation/use-navigator';
 import { openActivity } from '@/components/training/activity-row';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import type { MuscleId } from '@/domain/exercises/exercise.types';
 import { MINUTE_MS } from '@/domain/time/day';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSettings } from '@/components/hooks/use-log';
 import { ActivityRow } from '@/components/training/activity-row';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { MUSCLE_LABELS } from '@/domain/exercises/exercise-labels';
 import type { MuscleId } from '@/domain/exercises/exercise.types';

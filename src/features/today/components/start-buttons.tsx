@@ -1,12 +1,12 @@
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useLog } from '@/components/hooks/use-log';
 import { useNavigator } from '@/components/navigation/use-navigator';
 import { NoTemplates, TemplateRow } from '@/components/training/template-row';
 import { useStartWorkout } from '@/components/training/use-start-workout';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
+import { View } from '@/components/ui/styled';
 import { planFromTemplate } from '@/domain/lifting/draft';
 import { inListOrder } from '@/domain/templates/templates';
 

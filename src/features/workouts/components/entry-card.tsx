@@ -2,7 +2,6 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import {
   ExerciseCard,
@@ -10,6 +9,7 @@ import {
 } from '@/components/exercises/exercise-card';
 import { useNavigator } from '@/components/navigation/use-navigator';
 import { Button } from '@/components/ui/button';
+import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import type { Exercise } from '@/domain/exercises/exercise.types';
 import type { DraftExercise } from '@/domain/lifting/draft.types';

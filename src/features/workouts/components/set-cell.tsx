@@ -1,12 +1,7 @@
 import { memo, useState, type ReactNode, type RefObject } from 'react';
-import {
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-  type TextInput
-} from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { Input } from '@/components/ui/input';
+import { Pressable, View } from '@/components/ui/styled';
 import type { SetField } from '@/domain/lifting/draft.types';
 import { readField, valueText } from '@/domain/lifting/set-fields';
 import type { WeightUnit } from '@/domain/units/units';

@@ -1,7 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
+import { type TextInput } from 'react-native';
 import { Menu } from '@/components/ui/menu';
+import { View } from '@/components/ui/styled';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -18,7 +19,7 @@ import { SetCell } from './set-cell';
 import { SetTick } from './set-tick';
 
 const ROW = 'flex-row items-center gap-1';
-const PREVIOUS = 'flex-[1.15]';
+const PREVIOUS = 'flex-[1.25]';
 
 /** The placeholders come spread, so that an unchanged row is not drawn again. */
 interface SetRowProps extends SetValues {

@@ -1,13 +1,13 @@
 import { cx } from 'class-variance-authority';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withSpring
 } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/icon';
+import { Pressable, View } from '@/components/ui/styled';
 import { SPRING } from '@/theme/motion';
 
 interface SetTickProps {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useApp } from '@/components/hooks/use-app';
 import { useStopwatch } from '@/components/hooks/use-now';
 import { Stat } from '@/components/ui/stats';
+import { View } from '@/components/ui/styled';
 import { totalsOf } from '@/domain/lifting/workout-totals';
 
 function Timer({ label, since }: { label: string; since: number }): ReactNode {

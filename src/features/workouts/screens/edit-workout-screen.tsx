@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { DateField } from '@/components/forms/date-field';
 import { EntryField, NumberField } from '@/components/forms/entry-field';
 import { useFormExit } from '@/components/forms/use-form-exit';
 import { useLog } from '@/components/hooks/use-log';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { ScreenHeader } from '@/components/navigation/screen-header';
+import { View } from '@/components/ui/styled';
 import { formatTimeOfDay } from '@/domain/time/time-format';
 import { EditorScreen } from '../components/editor-screen';
 import { usePastWorkoutForm } from '../hooks/use-past-workout-form';
