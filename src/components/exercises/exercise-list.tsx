@@ -1,5 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
+  memo,
   useDeferredValue,
   useMemo,
   useState,
@@ -41,16 +42,18 @@ const section = (
   exercises: Exercise[]
 ): (string | Exercise)[] => (exercises.length > 0 ? [title, ...exercises] : []);
 
-export function ExerciseList({
+/** Apart from the search field, so that a keystroke need not wait for the rows. */
+const Results = memo(function Results({
   mode,
   renderRow,
-  onCreate
-}: ExerciseListProps): ReactNode {
+  onCreate,
+  query,
+  category
+}: ExerciseListProps & {
+  query: string;
+  category: Category | null;
+}): ReactNode {
   const log = useLog();
-  const [typed, setTyped] = useState('');
-  const [category, setCategory] = useState<Category | null>(null);
-  const query = useDeferredValue(typed.trim());
-
   const rows = useMemo(() => {
     const recentIds = standingsByRecency(log.liftStandings()).map(
       ({ exerciseId }) => exerciseId
@@ -94,6 +97,38 @@ export function ExerciseList({
   }, [category, log, mode, query]);
 
   return (
+    <LongList
+      filter={`${category}:${query}`}
+      data={rows}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <SectionHeading spaced title={item} />
+        ) : (
+          renderRow(item)
+        )
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title="No exercise found"
+          message="Try fewer words or another group, or add it as your own."
+        >
+          <Button
+            label="Add it as a custom exercise"
+            variant="secondary"
+            onPress={() => onCreate(query)}
+          />
+        </EmptyState>
+      }
+    />
+  );
+});
+
+export function ExerciseList(props: ExerciseListProps): ReactNode {
+  const [typed, setTyped] = useState('');
+  const [category, setCategory] = useState<Category | null>(null);
+  const query = useDeferredValue(typed.trim());
+  return (
     <View className="flex-1">
       <View className="gap-1 px-4 pt-2">
         <SearchField
@@ -117,30 +152,7 @@ export function ExerciseList({
           ))}
         </ChipGroup>
       </View>
-      <LongList
-        filter={`${category}:${query}`}
-        data={rows}
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <SectionHeading spaced title={item} />
-          ) : (
-            renderRow(item)
-          )
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title="No exercise found"
-            message="Try fewer words or another group, or add it as your own."
-          >
-            <Button
-              label="Add it as a custom exercise"
-              variant="secondary"
-              onPress={() => onCreate(query)}
-            />
-          </EmptyState>
-        }
-      />
+      <Results {...props} query={query} category={category} />
     </View>
   );
 }

@@ -40,13 +40,17 @@ export function useToday(): Day {
   return useClockReading(todayOf, MINUTE_MS);
 }
 
-/** The time since an instant, as a stopwatch shows it. */
-export function useStopwatch(since: number): string {
+/** The time now, which moves on only as each whole second since an instant is up. */
+export function useEachSecond(since: number): number {
   const phase = since % 1000;
-  const readSecond = useCallback(
-    (clock: Clock) => Math.floor((clock.now() - phase) / 1000),
+  const read = useCallback(
+    (clock: Clock) => Math.floor((clock.now() - phase) / 1000) * 1000 + phase,
     [phase]
   );
-  const seconds = useClockReading(readSecond, 200) - (since - phase) / 1000;
-  return formatDuration(Math.max(0, seconds));
+  return Math.max(since, useClockReading(read, 200));
+}
+
+/** The time since an instant, as a stopwatch shows it. */
+export function useStopwatch(since: number): string {
+  return formatDuration((useEachSecond(since) - since) / 1000);
 }

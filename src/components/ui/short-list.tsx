@@ -29,7 +29,7 @@ export function ShortList<T>({
           <Button
             variant="quiet"
             label={`More ${noun} (${items.length - shown})`}
-            onPress={() => setShown(shown + STEP)}
+            onPress={() => setShown(Math.max(shown + STEP, shown * 2))}
           />
         )}
         {shown > first && items.length > first && (

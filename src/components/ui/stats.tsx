@@ -7,10 +7,11 @@ interface StatProps {
   label: string;
   value: string;
   tone?: Tone;
+  compact?: boolean;
 }
 
 /** A labelled figure. Several share a `StatRow`. */
-export function Stat({ label, value, tone }: StatProps): ReactNode {
+export function Stat({ label, value, tone, compact }: StatProps): ReactNode {
   return (
     <View
       accessible
@@ -18,10 +19,10 @@ export function Stat({ label, value, tone }: StatProps): ReactNode {
       aria-label={`${label}: ${value}`}
       className="grow gap-0.5"
     >
-      <Text variant="caption" tone="quiet">
+      <Text compact={compact} variant="caption" tone="quiet">
         {label}
       </Text>
-      <Text variant="title" tone={tone}>
+      <Text compact={compact} variant="title" tone={tone}>
         {value}
       </Text>
     </View>

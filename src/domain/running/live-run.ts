@@ -64,7 +64,15 @@ export function resumed(recording: Recording, at: number): Recording {
 }
 
 export function elapsedSeconds(recording: Recording, now: number): number {
-  return activeSeconds(timelineOf(recording, now));
+  return activeSeconds(
+    timelineOf(recording, Math.max(now, lastTapAt(recording)))
+  );
+}
+
+/** The instant from which a clock that was never paused would read the same. */
+export function clockZeroOf(recording: Recording): number {
+  const at = lastTapAt(recording);
+  return at - Math.round(elapsedSeconds(recording, at) * 1000);
 }
 
 /** The ground covered in about the last half minute. None while paused. */

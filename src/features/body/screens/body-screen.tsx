@@ -10,10 +10,9 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
-import { LongList } from '@/components/ui/long-list';
 import { Screen } from '@/components/ui/screen';
-import { SectionHeading } from '@/components/ui/section';
-import { View } from '@/components/ui/styled';
+import { Section } from '@/components/ui/section';
+import { ShortList } from '@/components/ui/short-list';
 import type { Measurement } from '@/domain/body/measurement.types';
 import { weightSeries } from '@/domain/body/weight-series';
 import type { DayPoint } from '@/domain/time/daily-series';
@@ -60,7 +59,7 @@ export function BodyScreen({ navigation }: ScreenProps<'Body'>): ReactNode {
   return (
     <Screen
       title="Body"
-      scrolls={false}
+
       footer={
         <Button
           grow
@@ -70,35 +69,31 @@ export function BodyScreen({ navigation }: ScreenProps<'Body'>): ReactNode {
         />
       }
     >
-      <LongList
-        data={newestFirst}
-        renderItem={({ item }) => (
-          <ListRow
-            title={formatDay(dayFromIso(item.date))}
-            detail={describeExtras(item, unit)}
-            value={
-              item.weightKg === null ? '—' : formatLoad(item.weightKg, unit)
-            }
-            onPress={() => edit(item)}
-          />
-        )}
-        ListHeaderComponent={
-          <View className="gap-4 pt-2">
-            <BmiCard weightKg={series.at(-1)?.value} />
-            {series.length > 0 && <WeightChart series={series} onOpen={edit} />}
-            {newestFirst.length > 0 && (
-              <SectionHeading spaced title="Measurements" />
+      <BmiCard weightKg={series.at(-1)?.value} />
+      {series.length > 0 && <WeightChart series={series} onOpen={edit} />}
+      {newestFirst.length === 0 ? (
+        <EmptyState
+          icon={PersonStanding}
+          title="No measurements yet"
+          message="Add your weight to see it charted over time."
+        />
+      ) : (
+        <Section title="Measurements">
+          <ShortList items={newestFirst} first={7} noun="measurements">
+            {item => (
+              <ListRow
+                key={item.id}
+                title={formatDay(dayFromIso(item.date))}
+                detail={describeExtras(item, unit)}
+                value={
+                  item.weightKg === null ? '—' : formatLoad(item.weightKg, unit)
+                }
+                onPress={() => edit(item)}
+              />
             )}
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon={PersonStanding}
-            title="No measurements yet"
-            message="Add your weight to see it charted over time."
-          />
-        }
-      />
+          </ShortList>
+        </Section>
+      )}
     </Screen>
   );
 }

@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/hooks/use-app';
 import { useSettings } from '@/components/hooks/use-log';
-import { useNow } from '@/components/hooks/use-now';
+import { useEachSecond } from '@/components/hooks/use-now';
 import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import {
+  clockZeroOf,
   elapsedSeconds,
   MIN_PACE_M,
   recentProgress
@@ -62,7 +63,7 @@ function Readout({ label, value, small, dimmed }: ReadoutProps): ReactNode {
 export function LiveReadouts(): ReactNode {
   const { run, signal } = useStore(useApp().recorderStore);
   const { distanceUnit } = useSettings();
-  const now = useNow(250);
+  const now = useEachSecond(run ? clockZeroOf(run.recording) : 0);
   const seconds = run ? elapsedSeconds(run.recording, now) : 0;
   const metres = run ? lengthOf(run.track.points) : 0;
   const recent = run && recentProgress(run, now);

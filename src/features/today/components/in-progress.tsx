@@ -3,12 +3,12 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '@/components/hooks/use-app';
-import { useNow, useStopwatch } from '@/components/hooks/use-now';
+import { useEachSecond, useStopwatch } from '@/components/hooks/use-now';
 import { useNavigator } from '@/components/navigation/use-navigator';
 import { Icon, type Glyph } from '@/components/ui/icon';
 import { Pressable, View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
-import { elapsedSeconds } from '@/domain/running/live-run';
+import { clockZeroOf, elapsedSeconds } from '@/domain/running/live-run';
 import type { Recording } from '@/domain/running/recording.types';
 import { formatDuration } from '@/domain/time/time-format';
 
@@ -55,7 +55,7 @@ function OpenWorkout({ startedAt }: { startedAt: number }): ReactNode {
 
 function OpenRun({ recording }: { recording: Recording }): ReactNode {
   const time = formatDuration(
-    Math.floor(elapsedSeconds(recording, useNow(500)))
+    Math.floor(elapsedSeconds(recording, useEachSecond(clockZeroOf(recording))))
   );
   return (
     <ResumeCard

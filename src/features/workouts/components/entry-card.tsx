@@ -9,6 +9,7 @@ import {
 } from '@/components/exercises/exercise-card';
 import { useNavigator } from '@/components/navigation/use-navigator';
 import { Button } from '@/components/ui/button';
+import { FixedBox } from '@/components/ui/fixed-box';
 import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import type { Exercise } from '@/domain/exercises/exercise.types';
@@ -63,6 +64,20 @@ const Header = memo(function Header({
   );
 });
 
+const AddSet = memo(function AddSet({
+  editor,
+  entryId
+}: Pick<EntryCardProps, 'editor' | 'entryId'>): ReactNode {
+  return (
+    <Button
+      variant="quiet"
+      icon={Plus}
+      label="Add set"
+      onPress={() => editor.addSet(entryId)}
+    />
+  );
+});
+
 function Card({
   entry,
   ...props
@@ -93,21 +108,18 @@ function Card({
       ))}
       {/* The hint shares this line, so that no row moves when it changes. */}
       <View className="flex-row items-center pr-3">
-        <Button
-          variant="quiet"
-          icon={Plus}
-          label="Add set"
-          onPress={() => editor.addSet(entryId)}
-        />
-        <Text
-          compact
-          variant="caption"
-          tone="quiet"
-          numberOfLines={2}
-          className="flex-1 text-right"
-        >
-          {hint}
-        </Text>
+        <AddSet editor={editor} entryId={entryId} />
+        <FixedBox className="h-12 flex-1">
+          <Text
+            compact
+            variant="caption"
+            tone="quiet"
+            numberOfLines={2}
+            className="text-right"
+          >
+            {hint}
+          </Text>
+        </FixedBox>
       </View>
     </ExerciseCard>
   );

@@ -1,6 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
 import { type TextInput } from 'react-native';
+import { FixedBox } from '@/components/ui/fixed-box';
 import { Menu } from '@/components/ui/menu';
 import { View } from '@/components/ui/styled';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
@@ -39,7 +40,7 @@ function fieldName(field: SetField, kind: ExerciseKind): string {
   return field === 'reps' ? 'reps' : 'time';
 }
 
-export function SetColumns({
+export const SetColumns = memo(function SetColumns({
   kind,
   unit
 }: Pick<SetRowProps, 'kind' | 'unit'>): ReactNode {
@@ -68,7 +69,7 @@ export function SetColumns({
       ))}
     </View>
   );
-}
+});
 
 const SetNumber = memo(function SetNumber({
   number,
@@ -122,48 +123,50 @@ export const SetRow = memo(function SetRow({
     found?.field === focused && (focused === 'durationSec' || !set.refused);
   const problem = unfinished ? null : found;
 
-  function toggle(): void {
+  const toggle = useCallback(() => {
     const missing = editor.toggleSet(entryId, set.id);
     if (missing)
       (missing === 'weightKg' ? weightInput : countInput).current?.focus();
-  }
+  }, [editor, entryId, set.id]);
 
   return (
     <SwipeToDelete onDelete={remove}>
-      <View className={`${ROW} py-0.5 pr-2`}>
-        <SetNumber number={number} onDelete={remove} />
-        <View className={`${PREVIOUS} items-start`}>
-          {isBest ? (
-            <Tag accent label="Best" />
-          ) : (
-            <Text compact variant="small" tone="quiet" numberOfLines={2}>
-              {previous}
-            </Text>
-          )}
-        </View>
-        {fieldsOf(kind).map(field => (
-          <SetCell
-            key={field}
-            label={`Set ${number} ${fieldName(field, kind)}`}
-            field={field}
-            unit={unit}
-            value={set[field]}
-            placeholder={placeholders[field]}
-            refused={set.refused?.[field]}
-            invalid={problem?.field === field}
+      <FixedBox className="h-12">
+        <View className={`${ROW} pr-2`}>
+          <SetNumber number={number} onDelete={remove} />
+          <View className={`${PREVIOUS} items-start`}>
+            {isBest ? (
+              <Tag accent label="Best" />
+            ) : (
+              <Text compact variant="small" tone="quiet" numberOfLines={2}>
+                {previous}
+              </Text>
+            )}
+          </View>
+          {fieldsOf(kind).map(field => (
+            <SetCell
+              key={field}
+              label={`Set ${number} ${fieldName(field, kind)}`}
+              field={field}
+              unit={unit}
+              value={set[field]}
+              placeholder={placeholders[field]}
+              refused={set.refused?.[field]}
+              invalid={problem?.field === field}
+              done={set.done}
+              onType={type}
+              onFocusChange={setFocused}
+              input={field === 'weightKg' ? weightInput : countInput}
+              next={field === 'weightKg' ? countInput : undefined}
+            />
+          ))}
+          <SetTick
+            label={`Set ${number} done`}
             done={set.done}
-            onType={type}
-            onFocusChange={setFocused}
-            input={field === 'weightKg' ? weightInput : countInput}
-            next={field === 'weightKg' ? countInput : undefined}
+            onPress={toggle}
           />
-        ))}
-        <SetTick
-          label={`Set ${number} done`}
-          done={set.done}
-          onPress={toggle}
-        />
-      </View>
+        </View>
+      </FixedBox>
       {problem && (
         <Text
           role="alert"

@@ -1,6 +1,6 @@
 import { cx } from 'class-variance-authority';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -16,7 +16,11 @@ interface SetTickProps {
   onPress: () => void;
 }
 
-export function SetTick({ label, done, onPress }: SetTickProps): ReactNode {
+export const SetTick = memo(function SetTick({
+  label,
+  done,
+  onPress
+}: SetTickProps): ReactNode {
   const scale = useSharedValue(1);
   const pop = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
@@ -47,4 +51,4 @@ export function SetTick({ label, done, onPress }: SetTickProps): ReactNode {
       </Animated.View>
     </Pressable>
   );
-}
+});

@@ -3,12 +3,13 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useApp } from '@/components/hooks/use-app';
 import { useStopwatch } from '@/components/hooks/use-now';
+import { FixedBox } from '@/components/ui/fixed-box';
 import { Stat } from '@/components/ui/stats';
 import { View } from '@/components/ui/styled';
 import { totalsOf } from '@/domain/lifting/workout-totals';
 
 function Timer({ label, since }: { label: string; since: number }): ReactNode {
-  return <Stat label={label} value={useStopwatch(since)} />;
+  return <Stat compact label={label} value={useStopwatch(since)} />;
 }
 
 export function WorkoutTimers(): ReactNode {
@@ -26,20 +27,22 @@ export function WorkoutTimers(): ReactNode {
   );
   if (!live) return null;
   return (
-    <View className="flex-row px-4 pt-1 pb-3">
-      <View className="flex-1">
-        <Timer label="Time" since={live.startedAt} />
+    <FixedBox className="mb-1 h-14">
+      <View className="flex-row px-4">
+        <View className="flex-1">
+          <Timer label="Time" since={live.startedAt} />
+        </View>
+        <View className="flex-1">
+          {live.restingSince === null ? (
+            <Stat compact label="Rest" value="—" tone="quiet" />
+          ) : (
+            <Timer label="Rest" since={live.restingSince} />
+          )}
+        </View>
+        <View className="flex-1">
+          <Stat compact label="Sets" value={live.sets} />
+        </View>
       </View>
-      <View className="flex-1">
-        {live.restingSince === null ? (
-          <Stat label="Rest" value="—" tone="quiet" />
-        ) : (
-          <Timer label="Rest" since={live.restingSince} />
-        )}
-      </View>
-      <View className="flex-1">
-        <Stat label="Sets" value={live.sets} />
-      </View>
-    </View>
+    </FixedBox>
   );
 }
