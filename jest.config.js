@@ -1,3 +1,6 @@
+// West of UTC, where a date that passes through UTC slips by a day.
+process.env.TZ = 'America/Los_Angeles';
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   // It exports itself only for `import`.

@@ -241,7 +241,9 @@ test('acceptance 11: export, delete all and import brings every record back iden
     page.evaluate(() =>
       Object.fromEntries(
         Object.entries(localStorage)
-          .filter(([key]) => /\/g\d+-/.test(key) && !key.endsWith('/revision'))
+          .filter(
+            ([key]) => /\/g\d+-/.test(key) && !/revision|key-count/.test(key)
+          )
           .map(([key, text]) => [key.replace(/g\d+-/, ''), JSON.parse(text)])
       )
     );

@@ -244,3 +244,21 @@ test('a keystroke or a tick draws only its own exercise again', async ({
   await phone.tick(card, 1).click();
   expect(await redrawn()).toEqual(['Bench Press']);
 });
+
+test('nothing can be dated in the future', async ({ phone, page }) => {
+  await page.clock.setSystemTime('2026-06-15T10:00:00+02:00');
+  await phone.open();
+  await phone.tab('History');
+  await phone.menu('Add to history', 'Add past workout');
+  await phone.tap(/^Date/);
+  await expect(phone.role('radio', 'Tue 16 Jun 2026')).toBeDisabled();
+  await expect(phone.button('Next month')).toBeDisabled();
+  await phone.choose('Mon 15 Jun 2026');
+  await expect(phone.text('That is in the future')).toBeVisible();
+  await phone.field('Start time').click();
+  await phone.field('Start time').fill('930');
+  await phone.tap('Save');
+  await expect(
+    phone.text('With that duration it would end in the future')
+  ).toBeVisible();
+});

@@ -74,7 +74,8 @@ export function sampleLog(size: SampleSize, clock: Clock, seed = 1): Backup {
         waistCm: taped ? roundTo(82 + drift, 1) : null,
         chestCm: null,
         armCm: taped ? 37 : null,
-        thighCm: null
+        thighCm: null,
+        createdAt: (yesterday - weeksAgo * 7) * DAY_MS
       };
     }
   );

@@ -10,7 +10,7 @@ const EXPLANATIONS: Record<Notice, string> = {
   'set-aside':
     'Something in your log could not be read. It has been set aside, and goes into every export as it is. The rest of the log is in order.',
   'rolled-back':
-    'The phone’s storage went back to an earlier state, so your latest changes may be missing. Check History, or import your last export.',
+    'The phone’s storage lost something, so your latest changes or other records may be missing. Check History, or import your last export.',
   repaired:
     'Some of the app’s own bookkeeping was worked out again. None of your records was lost.'
 };

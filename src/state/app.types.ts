@@ -23,8 +23,6 @@ export interface RecorderState {
   tracking: TrackingMode | null;
   /** When the latest batch arrived, and whether it was accurate enough. */
   signal: { at: number; usable: boolean } | null;
-  /** The last sign of life of a run that the launch found long silent. */
-  silentSince: number | null;
 }
 
 /** The running app, without React. Every action takes it first. */

@@ -7,6 +7,7 @@ import type { FileWriter, PickedFile } from '@/services/files';
 import { readBackup, type Backup } from '@/storage/backup/read-backup';
 import { storeBackup } from '@/storage/backup/store-backup';
 import { writeBackup } from '@/storage/backup/write-backup';
+import { ifPossible } from '@/storage/instance';
 import type { Log } from '@/storage/log';
 import { publishLog } from './app';
 import type { App } from './app.types';
@@ -61,15 +62,17 @@ export async function openBackup(
   }
 }
 
+/** Null if nothing changed. `cleared` says whether the old log is gone from the phone. */
 async function replaceLog(
   app: App,
   fill: (log: Log) => Promise<void>
-): Promise<boolean> {
+): Promise<{ cleared: boolean } | null> {
+  let cleared: boolean;
   try {
-    await app.database.replace(fill);
+    cleared = await app.database.replace(fill);
   } catch {
     reportSaveFailure(app);
-    return false;
+    return null;
   }
   // An undo on offer would bring a record of the old log into the new one.
   app.toastStore.setState({ toasts: [] });
@@ -78,7 +81,7 @@ async function replaceLog(
   publishLog(app);
   await stopTracking(app);
   await resumeTracking(app);
-  return true;
+  return { cleared };
 }
 
 /** Replaces everything or nothing. */
@@ -89,21 +92,24 @@ export function restoreBackup(
 ): Promise<boolean> {
   return replaceLog(app, log =>
     storeBackup(log, backup, createPacer(onProgress))
-  );
+  ).then(Boolean);
 }
 
 export async function deleteAllData(app: App): Promise<boolean> {
   const settings = { ...DEFAULT_SETTINGS, welcomed: true };
-  if (!(await replaceLog(app, async log => log.change({ settings }))))
-    return false;
-  try {
-    app.services.files.removeExports();
-    showToast(app, { message: 'All data deleted' });
-  } catch {
-    showToast(app, {
-      message: 'The log is deleted, but an export file is not. Try again.',
-      failure: true
-    });
-  }
+  const replaced = await replaceLog(app, async log => log.change({ settings }));
+  if (!replaced) return false;
+  const whole =
+    ifPossible(() => app.services.files.removeExports()) && replaced.cleared;
+  showToast(
+    app,
+    whole
+      ? { message: 'All data deleted' }
+      : {
+          message:
+            'Some files are not deleted yet. Reopen Chalkmile and try again.',
+          failure: true
+        }
+  );
   return true;
 }

@@ -5,6 +5,7 @@ import {
   workoutOfDraft,
   type WorkoutPlan
 } from '@/domain/lifting/draft';
+import { valuesFor } from '@/domain/lifting/set-fields';
 import type { Workout } from '@/domain/lifting/workout.types';
 import { stampAt } from '@/domain/time/stamp';
 import type { App } from './app.types';
@@ -34,9 +35,16 @@ export function startWorkout(
 ): boolean {
   if (app.draftStore.getState().draft) return false;
   const { clock, newId } = app.services;
-  const exercises = plan.exercises.filter(
-    ({ exerciseId }) => !app.log.exercises.get(exerciseId).deleted
-  );
+  const exercises = plan.exercises.flatMap(({ exerciseId, sets }) => {
+    // Since the plan was made, the exercise may have gone or changed its type.
+    const { deleted, kind } = app.log.exercises.get(exerciseId);
+    return deleted
+      ? []
+      : {
+          exerciseId,
+          sets: sets.map(set => ({ ...set, ...valuesFor(kind, set) }))
+        };
+  });
   app.draftStore.setState({
     draft: newDraft(
       stampAt(clock.now(), clock.offsetAt),
@@ -44,7 +52,7 @@ export function startWorkout(
       newId
     )
   });
-  if (persistDraft(app)) app.log.live.checkpoint();
+  persistDraft(app);
   return true;
 }
 

@@ -31,9 +31,12 @@ export function deleteExercise(app: App, exercise: Exercise): boolean {
         ({ exerciseId }) => exerciseId !== exercise.id
       )
     }));
-  return saveChange(app, {
-    save: { exercises: [{ ...exercise, deleted: true }], templates }
-  });
+  return saveChange(
+    app,
+    hasSets(app, exercise.id)
+      ? { save: { templates, exercises: [{ ...exercise, deleted: true }] } }
+      : { save: { templates }, remove: { exercises: [exercise] } }
+  );
 }
 
 export function setExerciseHidden(

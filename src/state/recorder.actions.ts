@@ -4,7 +4,8 @@ import {
   liveRunOf,
   paused,
   resumed,
-  withFixes
+  withFixes,
+  type LiveRun
 } from '@/domain/running/live-run';
 import type { Recording } from '@/domain/running/recording.types';
 import type { Run } from '@/domain/running/run.types';
@@ -23,8 +24,7 @@ const MAX_SILENCE_MS = 30 * MINUTE_MS;
 const NO_RUN: RecorderState = {
   run: null,
   tracking: null,
-  signal: null,
-  silentSince: null
+  signal: null
 };
 
 function newRecording(id: string, at: number, clock: Clock): Recording {
@@ -33,6 +33,8 @@ function newRecording(id: string, at: number, clock: Clock): Recording {
     ...stampAt(at, clock.offsetAt),
     pauses: [],
     pausedAt: null,
+    silentSince: null,
+    leftOutOfBests: false,
     type: 'easy',
     notes: ''
   };
@@ -42,13 +44,21 @@ export function loadRecorder(log: Log, clock: Clock): RecorderState {
   const stored = log.live.readRecording();
   if (!stored || (!stored.recording && stored.fixes.length === 0))
     return NO_RUN;
-  const recording =
-    stored.recording ?? newRecording(stored.id, stored.fixes[0].t, clock);
+  // Made from its fixes alone, it has lost its pauses, so it cannot vouch for a best.
+  const recording = stored.recording ?? {
+    ...newRecording(stored.id, stored.fixes[0].t, clock),
+    leftOutOfBests: true
+  };
   const run = liveRunOf(recording, stored.fixes);
   const lastSign = Math.max(run.track.latest, lastTapAt(recording));
   const silent =
     recording.pausedAt === null && clock.now() - lastSign > MAX_SILENCE_MS;
-  return { ...NO_RUN, run, silentSince: silent ? lastSign : null };
+  if (silent)
+    run.recording = {
+      ...recording,
+      silentSince: recording.silentSince ?? lastSign
+    };
+  return { ...NO_RUN, run };
 }
 
 /** A failed write loses nothing: memory has it, and the next one catches up. */
@@ -68,7 +78,7 @@ export function startRun(app: App): void {
   app.recorderStore.setState({
     run: liveRunOf(newRecording(newId(), clock.now(), clock), [])
   });
-  if (persistRecording(app)) app.log.live.checkpoint();
+  persistRecording(app);
 }
 
 export function receiveFixes(app: App, batch: RawFix[]): void {
@@ -85,29 +95,28 @@ export function receiveFixes(app: App, batch: RawFix[]): void {
   persistRecording(app);
 }
 
-function changeTimeline(
-  app: App,
-  change: (recording: Recording) => Recording
-): void {
+/** Never before the last kept fix, so that setting the clock back loses none. */
+function timeOfTap(app: App, { track }: LiveRun): number {
+  return Math.max(app.services.clock.now(), track.points.at(-1)?.t ?? 0);
+}
+
+function changeTimeline(app: App, change: (run: LiveRun) => Recording): void {
   const { run } = app.recorderStore.getState();
   if (!run) return;
   app.recorderStore.setState({
-    run: liveRunOf(change(run.recording), run.fixes),
-    silentSince: null
+    run: liveRunOf({ ...change(run), silentSince: null }, run.fixes)
   });
   persistRecording(app);
 }
 
 /** `at` is earlier than now when a silent run is finished at its last fix. */
-export function pauseRun(app: App, at = app.services.clock.now()): void {
-  changeTimeline(app, recording => paused(recording, at));
+export function pauseRun(app: App, at?: number): void {
+  changeTimeline(app, run => paused(run.recording, at ?? timeOfTap(app, run)));
 }
 
 /** Also answers "keep going" for a silent run, whose clock never stopped. */
 export function resumeRun(app: App): void {
-  changeTimeline(app, recording =>
-    resumed(recording, app.services.clock.now())
-  );
+  changeTimeline(app, run => resumed(run.recording, timeOfTap(app, run)));
 }
 
 export function describeRecording(
@@ -131,7 +140,7 @@ function endRecording(app: App): void {
 export function saveRecordedRun(app: App): Run | null {
   const live = app.recorderStore.getState().run;
   if (!live) return null;
-  const recording = paused(live.recording, app.services.clock.now());
+  const recording = paused(live.recording, timeOfTap(app, live));
   const { run, route } = buildGpsRun({
     ...recording,
     endedAt: lastTapAt(recording),

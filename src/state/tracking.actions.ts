@@ -35,9 +35,10 @@ export async function prepareTracking(
   return access === 'granted' ? startTracking(app, wanted) : access;
 }
 
-/** Carries on tracking a run in progress. It asks the user for nothing. */
+/** Carries on tracking a run in progress. Not one that may have been abandoned. */
 export async function resumeTracking(app: App): Promise<void> {
-  const running = (): boolean => app.recorderStore.getState().run !== null;
+  const running = (): boolean =>
+    app.recorderStore.getState().run?.recording.silentSince === null;
   if (running()) await startTracking(app, running);
 }
 

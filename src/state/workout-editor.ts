@@ -5,7 +5,11 @@ import {
   toDraftExercise,
   withSets
 } from '@/domain/lifting/draft';
-import type { SetField, WorkoutDraft } from '@/domain/lifting/draft.types';
+import type {
+  DraftExercise,
+  SetField,
+  WorkoutDraft
+} from '@/domain/lifting/draft.types';
 import { recordSets } from '@/domain/lifting/live-bests';
 import { doneSetsOf } from '@/domain/lifting/session';
 import {
@@ -32,6 +36,10 @@ export class WorkoutEditor {
   }
 
   private readonly undoToasts: string[] = [];
+  private readonly removed = new Map<
+    string,
+    [index: number, entry: DraftExercise]
+  >();
 
   constructor(
     private readonly app: App,
@@ -83,11 +91,11 @@ export class WorkoutEditor {
       ...draft,
       exercises: exercises.filter(other => other !== entry)
     }));
+    this.removed.set(entryId, [index, entry]);
     if (entry.sets.every(isBlank)) return;
-    this.offerUndo('Exercise removed', draft => ({
-      ...draft,
-      exercises: insertAt(draft.exercises, index, entry)
-    }));
+    this.offerUndo('Exercise removed', draft =>
+      this.withEntryBack(draft, entryId)
+    );
   }
 
   addSet(entryId: string): void {
@@ -107,7 +115,9 @@ export class WorkoutEditor {
     );
     if (isBlank(set)) return;
     this.offerUndo('Set deleted', draft =>
-      withSets(draft, entryId, now => insertAt(now, index, set))
+      withSets(this.withEntryBack(draft, entryId), entryId, now =>
+        insertAt(now, index, set)
+      )
     );
   }
 
@@ -191,6 +201,14 @@ export class WorkoutEditor {
     if (!draft) return;
     this.store.setState({ draft: change(draft) });
     this.afterChange?.();
+  }
+
+  private withEntryBack(draft: WorkoutDraft, entryId: string): WorkoutDraft {
+    const removed = this.removed.get(entryId);
+    this.removed.delete(entryId);
+    return removed
+      ? { ...draft, exercises: insertAt(draft.exercises, ...removed) }
+      : draft;
   }
 
   private offerUndo(

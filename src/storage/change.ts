@@ -22,7 +22,7 @@ export type Records = {
 export interface Change {
   /** Added, or replaced by id. Of a built-in exercise only `hidden` is saved. */
   save?: Partial<Records>;
-  remove?: Partial<Omit<Records, 'exercises'>>;
+  remove?: Partial<Records>;
   /** By run id, the routes of new GPS runs in `save`. */
   routes?: ReadonlyMap<string, PackedRoute>;
   settings?: Settings;
@@ -45,7 +45,8 @@ export function routePart(run: RecordRef): string {
 
 function planExercises(
   vault: Vault,
-  exercises: readonly Exercise[] = []
+  exercises: readonly Exercise[] = [],
+  removed?: readonly Exercise[]
 ): Put[] {
   const builtIns = (hidden: boolean): { id: string }[] =>
     exercises
@@ -53,7 +54,7 @@ function planExercises(
       .map(({ id }) => ({ id }));
   const custom = exercises.filter(({ builtIn }) => !builtIn);
   return [
-    ...planEdit(vault, 'exercises', custom).puts,
+    ...planEdit(vault, 'exercises', custom, removed).puts,
     ...planEdit(vault, 'hidden', builtIns(true), builtIns(false)).puts
   ];
 }
@@ -87,7 +88,7 @@ export function planChange(
   const workouts = planEdit(vault, 'workouts', save.workouts, remove.workouts);
   const runs = planEdit(vault, 'runs', save.runs, remove.runs);
   return [
-    planExercises(vault, save.exercises),
+    planExercises(vault, save.exercises, remove.exercises),
     PLAIN.flatMap(type => planEdit(vault, type, save[type], remove[type]).puts),
     workouts.puts,
     runs.puts,

@@ -1,6 +1,7 @@
 import { isoMonth } from '@/domain/time/day';
 import { compareRefs, dayOf, type Stamp } from '@/domain/time/stamp';
 import { groupBy } from '@/lib/collections';
+import { compareText } from '@/lib/text';
 import { keyOf, type Put, type Stored } from './keys';
 import type { Vault } from './vault';
 
@@ -25,9 +26,6 @@ interface Layout<T> {
 
 export const monthOf = (stamp: Stamp): string => isoMonth(dayOf(stamp));
 
-const compareText = (a: string, b: string): number =>
-  a < b ? -1 : a > b ? 1 : 0;
-
 const inOneKey: Layout<{ id: string }> = {
   partOf: () => '',
   compare: (a, b) => compareText(a.id, b.id)
@@ -44,7 +42,7 @@ const LAYOUTS: { [Type in CollectionType]: Layout<RecordOf<Type>> } = {
   templates: inOneKey,
   measurements: {
     partOf: ({ date }) => date.slice(0, 4),
-    compare: (a, b) => compareText(a.date, b.date)
+    compare: (a, b) => compareText(a.date, b.date) || a.createdAt - b.createdAt
   },
   notes: eachInItsOwnKey,
   workouts: byMonth,
@@ -98,13 +96,9 @@ export function planEdit<Type extends CollectionType>(
     const before = readPart(vault, type, part);
     const dropped = before.filter(({ id }) => ids.has(id));
     if (dropped.length === 0 && !arriving.has(part)) continue;
-    // A replaced record keeps its place among those that compare equal.
-    const after = new Map<string, RecordOf<Type> | null>(
-      before.map(record => [record.id, ids.has(record.id) ? null : record])
-    );
-    for (const record of arriving.get(part) ?? []) after.set(record.id, record);
-    const records = [...after.values()]
-      .filter(record => record !== null)
+    const records = before
+      .filter(({ id }) => !ids.has(id))
+      .concat(arriving.get(part) ?? [])
       .sort(compare);
     edit.dropped.push(...dropped);
     edit.puts.push({

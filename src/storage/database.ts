@@ -1,4 +1,5 @@
 import type { StoreProvider } from '@/services/key-value-store';
+import { ifPossible } from './instance';
 import { openLog, type Log, type LogOptions } from './log';
 import { Root } from './root';
 import { upgradeIfOlder } from './upgrade';
@@ -18,26 +19,21 @@ export class Database {
     this.log = openLog(this.root.current, options);
   }
 
-  /** Fills a new log and switches to it. If that throws, the old one stays. */
-  async replace(fill: (log: Log) => Promise<void>): Promise<void> {
+  /**
+   * Fills a new log and switches to it. If that throws, the old one stays.
+   * Returns whether the old one is gone already; if not, the next launch sees to it.
+   */
+  async replace(fill: (log: Log) => Promise<void>): Promise<boolean> {
+    const retired = this.root.current;
     const generation = this.root.next();
     try {
       await fill(openLog(generation, { ...this.options, onChange: () => {} }));
-      this.listCurrentInstances();
       this.root.switchTo(generation);
     } catch (error) {
-      this.root.clear(generation);
+      ifPossible(() => generation.clear());
       throw error;
     }
     this.log = openLog(generation, this.options);
-  }
-
-  /** A damaged root may have forgotten some, and they must be cleared too. */
-  private listCurrentInstances(): void {
-    for (const month of this.log.runs.months()) {
-      this.root.current.forWriting(`routes-${month.slice(0, 4)}`);
-    }
-    this.root.current.forWriting('records');
-    this.root.current.forWriting('live');
+    return ifPossible(() => retired.clear());
   }
 }

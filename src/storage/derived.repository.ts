@@ -1,9 +1,13 @@
 import { leadingSessions, standingOf } from '@/domain/lifting/lift-bests';
 import { sessionsOf, type Session } from '@/domain/lifting/session';
 import type { Workout } from '@/domain/lifting/workout.types';
-import { fastestEfforts } from '@/domain/running/effort-history';
-import { countedEffortsOf, type Effort } from '@/domain/running/efforts';
+import {
+  countedEffortsOf,
+  fastestEffort,
+  type Effort
+} from '@/domain/running/efforts';
 import type { Run } from '@/domain/running/run.types';
+import { compareText } from '@/lib/text';
 import { readAll, type CollectionEdit } from './collections';
 import { DERIVED_TYPES, keyOf, put, type Put, type Stored } from './keys';
 import { Series, type SeriesKind, type SourceEdit } from './series';
@@ -33,7 +37,7 @@ const EFFORTS: SeriesKind<Run, Effort> = {
     new Map(
       countedEffortsOf(run).map(effort => [String(effort.distanceM), effort])
     ),
-  leadersOf: efforts => fastestEfforts(efforts, 1)
+  leadersOf: efforts => [fastestEffort(efforts) ?? []].flat()
 };
 
 function planDerived(
@@ -58,10 +62,10 @@ function planDerived(
       next.lifts.push({ ...standingOf(exerciseId, leaders), count });
   });
   running.subjects.forEach(({ count, leaders }) => {
-    if (count > 0)
-      next.runs.push({ fastest: fastestEfforts(leaders, 1)[0], count });
+    const fastest = fastestEffort(leaders);
+    if (fastest) next.runs.push({ fastest, count });
   });
-  next.lifts.sort((a, b) => (a.exerciseId < b.exerciseId ? -1 : 1));
+  next.lifts.sort((a, b) => compareText(a.exerciseId, b.exerciseId));
   next.runs.sort((a, b) => a.fastest.distanceM - b.fastest.distanceM);
   return [...lifting.puts, ...running.puts, put('bests', '', next)];
 }

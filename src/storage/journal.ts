@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { parseJson } from '@/lib/json';
 import type { Generation } from './generation';
-import { ifPossible } from './instance';
+import { ifPossible, JOURNAL_KEY } from './instance';
 import { areaOf, isDerived, keyOf, typeOf, type Area } from './keys';
-
-export const JOURNAL_KEY = 'journal';
 
 /** A key's new text. Null removes the key. */
 export type Write = [key: string, text: string | null];
@@ -50,9 +48,11 @@ export class Journal {
   commit(writes: Write[]): void {
     if (writes.length === 0) return;
     if (writes.length === 1 && this.pending.size === 0) {
-      const area = this.apply(writes[0]);
-      // A tick or a fix writes its own key and nothing more.
-      if (area !== 'live') this.generation.checkpoint(area);
+      const [[key, text]] = writes;
+      // A tick or a fix rewrites its own key and nothing more.
+      const rewritesLive = areaOf(key) === 'live' && text !== null && this.get(key) !== undefined;
+      if (rewritesLive) this.apply(writes[0]);
+      else this.applyAll(writes);
       return;
     }
     const routes = writes.filter(isNewRoute);
@@ -64,12 +64,10 @@ export class Journal {
   }
 
   /** Like `commit`, but if that fails the writes go along with the next one. */
-  commitEventually(writes: Write[]): void {
-    try {
-      this.commit(writes);
-    } catch {
-      for (const [key, text] of writes) this.pending.set(key, text);
-    }
+  commitEventually(writes: Write[]): boolean {
+    if (ifPossible(() => this.commit(writes))) return true;
+    for (const [key, text] of writes) this.pending.set(key, text);
+    return false;
   }
 
   /** Carries on with what an earlier launch left unfinished. */
@@ -100,7 +98,7 @@ export class Journal {
   private flush(): void {
     ifPossible(() => {
       this.applyAll([...this.pending]);
-      this.generation.forWriting('records').delete(JOURNAL_KEY);
+      this.generation.remove('records', JOURNAL_KEY);
       this.pending = new Map();
     });
   }
@@ -112,9 +110,8 @@ export class Journal {
 
   private apply([key, text]: Write): Area {
     const area = areaOf(key);
-    const store = this.generation.forWriting(area);
-    if (text === null) store.delete(key);
-    else store.set(key, text);
+    if (text === null) this.generation.remove(area, key);
+    else this.generation.forWriting(area).set(key, text);
     return area;
   }
 }

@@ -9,6 +9,7 @@ import {
 import { id } from './schemas/field.schemas';
 import {
   draftSchema,
+  endsAfterStart,
   exerciseSchema,
   templateSchema,
   workoutSchema
@@ -20,6 +21,7 @@ import {
   settingsSchema
 } from './schemas/personal.schemas';
 import {
+  hasPossibleFigures,
   packedFixes,
   recordingSchema,
   routeSchema,
@@ -38,8 +40,8 @@ export const SCHEMAS = {
   templates: z.array(templateSchema),
   measurements: z.array(measurementSchema),
   notes: z.array(noteSchema),
-  workouts: z.array(workoutSchema),
-  runs: z.array(runSchema),
+  workouts: z.array(workoutSchema.refine(endsAfterStart)),
+  runs: z.array(runSchema.refine(hasPossibleFigures)),
   setAside: z.array(setAsideSchema),
   notices: z.array(z.enum(NOTICES)),
 
@@ -83,6 +85,14 @@ export function put<Type extends KeyType>(
 
 export function typeOf(key: string): KeyType {
   return key.split(':', 1)[0] as KeyType;
+}
+
+/** Damage can strike a key's name as well as its value. */
+export function isWellFormed(key: string): boolean {
+  const type = typeOf(key);
+  return type === 'workouts' || type === 'runs'
+    ? /:\d{4}-(0[1-9]|1[0-2])$/.test(key)
+    : type in SCHEMAS;
 }
 
 /** A route's part is `year:runId`. */

@@ -2,6 +2,7 @@ import type { WorkoutDraft } from '@/domain/lifting/draft.types';
 import { packFixes, unpackFixes } from '@/domain/running/fix-packing';
 import type { Recording } from '@/domain/running/recording.types';
 import type { Fix } from '@/domain/running/run.types';
+import type { RecordRef } from '@/domain/time/stamp';
 import { put, type Put, type Stored } from './keys';
 import type { Vault } from './vault';
 
@@ -63,6 +64,21 @@ export class LiveRepository {
         this.chunk = { runId: id, number: number + 1, from: this.savedFixes };
       }
     }
+  }
+
+  /** A rollback can bring back a draft or a recording that has since been saved. */
+  dropSaved(
+    history: Record<
+      'draft' | 'recording',
+      { find: (ref: RecordRef) => unknown }
+    >
+  ): void {
+    const saved = (type: keyof typeof history): RecordRef[] =>
+      this.readAll(type).filter(ref => history[type].find(ref));
+    this.vault.commitEventually([
+      ...saved('draft').map(({ id }) => put('draft', id, undefined)),
+      ...saved('recording').flatMap(({ id }) => this.planCloseRecording(id))
+    ]);
   }
 
   planCloseRecording(id: string): Put[] {

@@ -62,11 +62,14 @@ export function openLog(generation: Generation, options: LogOptions): Log {
   const vault = new Vault(generation, options);
   const derived = new DerivedRepository(vault);
   const live = new LiveRepository(vault);
+  const workouts = new HistoryRepository(vault, 'workouts');
+  const runs = new HistoryRepository(vault, 'runs');
   derived.rebuildIfStale();
+  live.dropSaved({ draft: workouts, recording: runs });
   return {
     exercises: new ExerciseRepository(vault),
-    workouts: new HistoryRepository(vault, 'workouts'),
-    runs: new HistoryRepository(vault, 'runs'),
+    workouts,
+    runs,
     live,
     settings: () => vault.read('settings') ?? DEFAULT_SETTINGS,
     templates: () => readPart(vault, 'templates', ''),

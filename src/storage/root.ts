@@ -12,7 +12,6 @@ import {
   stampVersion,
   VERSION_KEY
 } from './instance';
-import type { Area } from './keys';
 
 const POINTER_KEY = 'generation';
 
@@ -34,14 +33,15 @@ export class Root {
     const pointers = stores.map(store => readCount(store, POINTER_KEY));
     const versions = stores.map(store => readCount(store, VERSION_KEY));
     const listed = listInstances(this.store);
-    const number =
-      Math.max(...pointers.map(pointer => pointer ?? 0)) ||
-      this.oldestWithData(listed);
+    const pointed = Math.max(...pointers.map(pointer => pointer ?? 1));
+    const number = pointers.every(Boolean)
+      ? pointed
+      : this.firstWithData(listed, pointed);
     this.highest = Math.max(number, ...listed.map(each => each.generation));
 
     this.current = new Generation(provider, this.store, number);
-    this.current.forReading('records');
-    this.current.forReading('live');
+    refuseNewer(this.current.forReading('records'));
+    refuseNewer(this.current.forReading('live'));
     if ([...pointers, ...versions].includes(null)) {
       this.current.faults.push({ area: 'records', notice: 'repaired' });
     }
@@ -57,37 +57,33 @@ export class Root {
 
   /** An empty generation. It is not the log until `switchTo`. */
   next(): Generation {
-    return new Generation(this.provider, this.store, ++this.highest);
+    const generation = new Generation(
+      this.provider,
+      this.store,
+      ++this.highest
+    );
+    // A damaged root may have forgotten a restore that was cut short.
+    generation.clear();
+    return generation;
   }
 
   /** Makes a generation the log in one write, or throws and changes nothing. */
   switchTo(generation: Generation): void {
-    const retired = this.current;
+    this.current.listAll();
     point(this.store, generation.number);
     this.current = generation;
     ifPossible(() => point(this.copy, generation.number));
-    this.clear(retired);
-  }
-
-  /** Empties a generation. The next launch removes its files. */
-  clear({ number }: Generation): void {
-    for (const { name, generation } of listInstances(this.store)) {
-      if (generation === number) ifPossible(() => this.provider.clear(name));
-    }
-  }
-
-  areasOf({ number }: Generation): Area[] {
-    return listInstances(this.store)
-      .filter(({ generation }) => generation === number)
-      .map(({ area }) => area);
   }
 
   /** Older generations are empty, and newer ones were never switched to. */
-  private oldestWithData(listed: ListedInstance[]): number {
+  private firstWithData(listed: ListedInstance[], from: number): number {
     const filled = listed
-      .filter(({ name }) => this.provider.open(name).keys().length > 0)
+      .filter(
+        ({ name, generation }) =>
+          generation >= from && this.provider.open(name).keys().length > 0
+      )
       .map(({ generation }) => generation);
-    return filled.length > 0 ? Math.min(...filled) : 1;
+    return filled.length > 0 ? Math.min(...filled) : from;
   }
 }
 

@@ -1,12 +1,9 @@
 import { parseJson } from '@/lib/json';
-import { REVISION_KEY } from './generation';
-import { readCount, VERSION_KEY } from './instance';
-import { Journal, JOURNAL_KEY } from './journal';
+import { BOOKKEEPING_KEYS, readCount, VERSION_KEY } from './instance';
+import { Journal } from './journal';
 import { isDerived, keyOf } from './keys';
 import { currentVersion, migrate } from './migrations';
 import type { Root } from './root';
-
-const BOOKKEEPING = [VERSION_KEY, REVISION_KEY, JOURNAL_KEY];
 
 /**
  * Copies a log of an older format into a new generation through the
@@ -17,9 +14,9 @@ export function upgradeIfOlder(root: Root): void {
   if (!version || version === currentVersion()) return;
   const source = new Journal(root.current);
   const target = root.next();
-  for (const area of root.areasOf(root.current)) {
+  for (const area of root.current.areas()) {
     for (const key of source.keys(area)) {
-      if (BOOKKEEPING.includes(key) || isDerived(key)) continue;
+      if (BOOKKEEPING_KEYS.includes(key) || isDerived(key)) continue;
       const text = source.get(key) ?? '';
       const value = parseJson(text);
       target

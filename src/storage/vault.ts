@@ -1,9 +1,11 @@
 import type { Notice } from '@/domain/notices';
 import type { Generation } from './generation';
-import { Journal, JOURNAL_KEY, type Write } from './journal';
+import { BOOKKEEPING_KEYS, JOURNAL_KEY } from './instance';
+import { Journal, type Write } from './journal';
 import {
   areaOf,
   isDerived,
+  isWellFormed,
   keyOf,
   put,
   typeOf,
@@ -42,6 +44,13 @@ export class Vault {
     if (unreadable === undefined) this.journal.resume();
     else this.repair('set-aside', [this.aside(JOURNAL_KEY, unreadable)]);
     this.reportFaults();
+    for (const key of this.journal.keys('records')) {
+      if (isWellFormed(key) || BOOKKEEPING_KEYS.includes(key)) continue;
+      this.repair('set-aside', [
+        this.aside(key, this.journal.get(key) ?? ''),
+        { key, value: undefined }
+      ]);
+    }
   }
 
   read<Type extends KeyType>(type: Type, part = ''): Stored[Type] | undefined {
@@ -83,22 +92,22 @@ export class Vault {
     this.reportFaults();
   }
 
-  /** Takes effect at once, and is saved as soon as storage allows. */
-  commitEventually(puts: Put[]): void {
-    this.journal.commitEventually(puts.map(toWrite));
+  /** Takes effect at once, and is saved as soon as storage allows: true if now. */
+  commitEventually(puts: Put[]): boolean {
     this.remember(puts);
+    return this.journal.commitEventually(puts.map(toWrite));
   }
 
   /** Records damage for the user, and has derived data rebuilt. */
-  repair(notice: Notice, puts: Put[] = []): void {
+  repair(notice: Notice, puts: Put[] = []): boolean {
     this.remember(puts);
     const notices = new Set([...(this.read('notices') ?? []), notice]);
-    this.commitEventually([
+    this.options.onRepair();
+    return this.commitEventually([
       ...puts,
       put('notices', '', [...notices]),
       put('stale', '', true)
     ]);
-    this.options.onRepair();
   }
 
   private load(type: KeyType, key: string): unknown {
@@ -132,8 +141,8 @@ export class Vault {
     const { faults } = this.generation;
     if (faults.length === 0) return;
     for (const { area, notice } of faults.splice(0)) {
-      this.repair(notice);
-      this.generation.checkpoint(area);
+      // Until the notice is stored, the next launch must find the fault again.
+      if (this.repair(notice)) this.generation.checkpoint(area);
     }
   }
 

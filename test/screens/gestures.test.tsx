@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { ReorderList } from '@/components/ui/reorder-list';
 import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
+import { deleteActivity } from '@/state/history.actions';
 import { hosts, hostsAround, settle } from '../support/native/layout';
 import {
   mount,
@@ -50,6 +51,20 @@ describe('a History row', () => {
 
     await tap('Undo');
     expect(words()).toContainEqual(newest);
+  });
+
+  test('stays undoable for its own full five seconds', async () => {
+    const phone = await samplePhone();
+    await mount(phone);
+    const wait = ms => act(() => jest.advanceTimersByTime(ms));
+    const [first, second] = phone.app.log.runs.all();
+    act(() => deleteActivity(phone.app, first));
+    wait(3000);
+    act(() => deleteActivity(phone.app, second));
+    const left = [1999, 1, 2999, 1].map(
+      ms => [wait(ms), phone.toasts().length][1]
+    );
+    expect(left).toEqual([2, 1, 1, 0]);
   });
 });
 

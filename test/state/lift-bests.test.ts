@@ -202,3 +202,10 @@ test('hiding a built-in keeps its bests', () => {
   setExerciseHidden(app, app.log.exercises.get(BENCH), false);
   expect(app.log.exercises.get(BENCH).hidden).toBe(false);
 });
+
+test('a deleted custom exercise that was never used is gone altogether', () => {
+  const sled = customExercise('Sled March');
+  app.log.change({ save: { exercises: [sled] } });
+  deleteExercise(app, sled);
+  expect(app.log.exercises.all().filter(({ builtIn }) => !builtIn)).toEqual([]);
+});

@@ -10,7 +10,9 @@ import {
 } from '@/state/progress.queries';
 import { muscleRecovery } from '@/state/recovery.queries';
 import { rankedEfforts, runBestsHeldBy } from '@/state/running.queries';
+import { deleteWithUndo } from '@/state/saving';
 import { runToastAction } from '@/state/toast.actions';
+import { fullPhone } from '../support/full-phone';
 import { contentsOf, derivedOf } from '../support/log-contents';
 import { NOW, openPhone } from '../support/phone';
 import {
@@ -177,4 +179,14 @@ test('two quick deletes can both be undone, with the same ids, route and bests',
   for (const { id } of phone.toasts()) runToastAction(phone.app, id);
   phone.relaunch();
   expect(state()).toEqual(before);
+});
+
+test('an undone weigh-in keeps its place within its day', () => {
+  const phone = fullPhone();
+  const [morning] = phone.app.log.measurements();
+  const evening = { ...morning, id: 'evening', createdAt: NOW };
+  phone.app.log.change({ save: { measurements: [evening] } });
+  deleteWithUndo(phone.app, 'Measurement deleted', { measurements: [morning] });
+  runToastAction(phone.app, phone.toasts()[0].id);
+  expect(phone.app.log.measurements()).toEqual([morning, evening]);
 });

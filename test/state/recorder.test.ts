@@ -62,7 +62,7 @@ test('a recording survives the app being closed, and has no bests until it is sa
   );
   phone.time += 330_000;
   phone.relaunch();
-  expect(recorder(phone).silentSince).toBeNull();
+  expect(recorder(phone).run.recording.silentSince).toBeNull();
   expect(phone.app.log.runBests()).toEqual([]);
   expect(saveRecordedRun(phone.app)).toMatchObject({
     durationSec: 660,
@@ -80,23 +80,34 @@ describe('a cold launch after a long silence', () => {
   }
 
   test('asks only after more than 30 minutes, and not about a paused run', () => {
-    expect(recorder(reopenedAfter(30)).silentSince).toBeNull();
+    expect(recorder(reopenedAfter(30)).run.recording.silentSince).toBeNull();
     expect(
-      recorder(reopenedAfter(90, app => pauseRun(app))).silentSince
+      recorder(reopenedAfter(90, app => pauseRun(app))).run.recording
+        .silentSince
     ).toBeNull();
-    expect(recorder(reopenedAfter(31)).silentSince).toBe(NOW + 300_000);
+    expect(recorder(reopenedAfter(31)).run.recording.silentSince).toBe(
+      NOW + 300_000
+    );
   });
 
   test('can finish at the last fix', () => {
     const phone = reopenedAfter(31);
-    pauseRun(phone.app, recorder(phone).silentSince);
+    pauseRun(phone.app, recorder(phone).run.recording.silentSince);
     expect(saveRecordedRun(phone.app).durationSec).toBe(300);
+  });
+
+  test('still asks after new fixes and another launch, and starts no tracking by itself', async () => {
+    const phone = reopenedAfter(600);
+    phone.services.location.deliver([fixAt(phone.time, 18_000)]);
+    await resumeTracking(phone.relaunch());
+    expect(recorder(phone).run.recording.silentSince).toBe(NOW + 300_000);
+    expect(phone.services.location.mode).toBeNull();
   });
 
   test('can keep going with that time counted', () => {
     const phone = reopenedAfter(31);
     resumeRun(phone.app);
-    expect(recorder(phone).silentSince).toBeNull();
+    expect(recorder(phone).run.recording.silentSince).toBeNull();
     expect(saveRecordedRun(phone.app).durationSec).toBe(36 * 60);
   });
 });
@@ -203,5 +214,15 @@ describe('tracking', () => {
     location.mode = 'background';
     location.deliver([fixAt(NOW, 0)]);
     expect(location.mode).toBeNull();
+  });
+});
+
+test('setting the clock back loses no part of a run', () => {
+  const phone = runningPhone(1000);
+  phone.time -= 60 * MINUTE_MS;
+  pauseRun(phone.app);
+  expect(saveRecordedRun(phone.app)).toMatchObject({
+    durationSec: 300,
+    distanceM: expect.closeTo(1000, 1)
   });
 });

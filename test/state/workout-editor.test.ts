@@ -189,7 +189,12 @@ test('nothing overwrites a draft: not a new start, a past edit or a run', () => 
   addToWorkout(app, 'Bench Press').tick(1);
   const draft = phone.draft();
   expect(startWorkout(app)).toBe(false);
-  editPast(past).type(1, { reps: '9' });
+  const edit = editPast(past);
+  edit.type(1, { reps: '9' });
+  saveWorkouts(
+    app,
+    workoutOfDraft(edit.editor.store.getState().draft, past.endedAt)
+  );
   app.log.change({ save: { runs: [manualRun('2026-06-14', 5000, 1500)] } });
   phone.relaunch();
   expect(phone.draft()).toEqual(draft);
@@ -214,6 +219,36 @@ test('a deleted set comes back in its place with Undo', () => {
   expect(card.sets()).toHaveLength(1);
   runToastAction(app, phone.toasts()[0].id);
   expect(card.sets()).toEqual(before);
+});
+
+test('undoing a set brings back its removed exercise too, once', () => {
+  saveWorkouts(app, bench('2026-06-01', set(100, 5), set(90, 8)));
+  const card = addToWorkout(app, 'Bench Press');
+  card.tick(1);
+  card.tick(2);
+  const { exercises } = phone.draft();
+  card.removeSet(1);
+  card.editor.removeExercise(exercises[0].id);
+  for (const { id } of phone.toasts()) runToastAction(app, id);
+  expect(phone.draft().exercises).toEqual(exercises);
+});
+
+test('targets that a timed exercise has no field for are left behind', () => {
+  startWorkout(
+    app,
+    planFromTemplate({
+      id: 't',
+      items: [
+        {
+          exerciseId: idOf('Plank'),
+          targetSets: 1,
+          targetReps: 10,
+          targetWeightKg: 40
+        }
+      ]
+    })
+  );
+  expect(cardOf(app, liveEditor(app)).tick(1)).toBe('durationSec');
 });
 
 describe('Finish', () => {
@@ -242,7 +277,8 @@ describe('Finish', () => {
 
   test.each([
     [3 * HOUR_MS, 4 * HOUR_MS],
-    [3 * HOUR_MS + 1, HOUR_MS]
+    [3 * HOUR_MS + 1, HOUR_MS],
+    [-HOUR_MS, HOUR_MS]
   ])('%i ms after the last tick makes it %i ms long', (idle, length) => {
     const card = addToWorkout(app, 'Push-Up');
     card.type(1, { reps: '20' });

@@ -60,7 +60,7 @@ test('export then import is identical, whatever the text and the numbers', async
               )
             ],
             runs: [
-              manualRun('2026-04-02', weightKg * 97, 1234, {
+              manualRun('2026-04-02', 1 + weightKg * 97, 1234, {
                 notes: texts[2],
                 treadmill: true,
                 leftOutOfBests: paused
@@ -182,6 +182,16 @@ test.each([
   [
     'settings, weightUnit is not valid',
     edited(file => (file.settings.weightUnit = 'stone'))
+  ],
+  ['duration is out of range', edited(file => (file.runs[0].durationSec = 0))],
+  ['duration is out of range', edited(file => (file.runs[1].distanceM = 1e12))],
+  [
+    'status and pausedAt disagree',
+    edited(file => (file.runs[2].status = 'paused'))
+  ],
+  [
+    'ends before it starts',
+    edited(file => (file.workouts[0].endedAt = '2020-01-01T00:00:00Z'))
   ],
   [
     'runs entry 2 repeats an earlier id',

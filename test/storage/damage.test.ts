@@ -55,7 +55,8 @@ test('the log under test has every kind of key', () => {
       ...derived,
       'schema-version',
       'generation',
-      'revision'
+      'revision',
+      'key-count'
     ])
   );
 });
@@ -98,13 +99,14 @@ describe.each(['{"cut', '{"wrong":1}'])('with the text %s', text => {
 });
 
 test.each(
-  keys.filter(([type]) => /^(bests|session|effort|workouts|runs)/.test(type))
+  keys.filter(([type]) => type in HOLDS || /^(bests|session|effort)/.test(type))
 )(
   'a vanished %s key is noticed, and bests follow what is left',
   async (_, name, key) => {
     const phone = damagedPhone(instances => instances.get(name).delete(key));
+    contentsOf(phone.app);
     const derived = derivedOf(phone.app);
-    expect(phone.app.log.notices()).toHaveLength(1);
+    expect(phone.app.log.notices()).toEqual(['rolled-back']);
     expect(derived).toEqual(
       derivedOf((await restoredPhone(await exportText(phone))).app)
     );
@@ -140,7 +142,10 @@ test('a run whose recording key is damaged carries on from its fixes', () => {
   const phone = damagedPhone(instances =>
     instances.get('g1-live').set(`recording:${whole.recording.id}`, '?')
   );
-  expect(saveRecordedRun(phone.app).distanceM).toBeCloseTo(1200, 1);
+  expect(saveRecordedRun(phone.app)).toMatchObject({
+    distanceM: expect.closeTo(1200, 1),
+    leftOutOfBests: true
+  });
 });
 
 describe('an instance that went back to an older state', () => {
@@ -168,6 +173,32 @@ describe('an instance that went back to an older state', () => {
     phone.app.log.dismissNotices();
     contentsOf(phone.relaunch());
     expect(phone.app.log.notices()).toEqual([]);
+  });
+
+  test('does not bring back a draft or a recording that was saved since', async () => {
+    const phone = await rolledBack('g1-live', app => [
+      finishWorkout(app),
+      saveRecordedRun(app)
+    ]);
+    expect(contentsOf(phone.app)).toMatchObject({
+      draft: null,
+      recording: null,
+      workouts: { length: 4 },
+      runs: { length: 3 }
+    });
+  });
+
+  test('is found again if its notice could not be stored', async () => {
+    const phone = damagedPhone(instances =>
+      instances.get('g1-routes-2026').set('revision', '0')
+    );
+    phone.stores.reset(
+      n => phone.stores.writes[n - 1].instance === 'g1-records'
+    );
+    contentsOf(phone.app);
+    phone.stores.reset();
+    contentsOf(phone.relaunch());
+    expect(phone.app.log.notices()).toEqual(['rolled-back']);
   });
 
   test.each(['root', 'root-copy'])(
@@ -200,4 +231,56 @@ test('every instance has the schema version, and never only one key', () => {
     expect(values.get('schema-version')).toBe('1');
     expect(values.has('revision') || values.has('generation')).toBe(true);
   }
+});
+
+test.each(['workouts:2026-0u', 'workoutz:2026-05'])(
+  'a key garbled into %s is set aside',
+  key => {
+    const text = base.stores.instances
+      .get('g1-records')
+      .get('workouts:2026-05');
+    const { app } = damagedPhone(instances =>
+      instances.get('g1-records').set(key, text).delete('workouts:2026-05')
+    );
+    expect(app.log.workouts.months()).toEqual(['2025-12']);
+    expect(app.log.setAside()).toMatchObject([{ key, text }]);
+  }
+);
+
+test('a wrong version on routes alone is damage, and locks nothing', () => {
+  const { app } = damagedPhone(instances =>
+    instances.get('g1-routes-2026').set('schema-version', '3')
+  );
+  expect(contentsOf(app)).toEqual(whole);
+  expect(app.log.notices()).toEqual(['repaired']);
+});
+
+test('a damaged pointer beside an outdated copy still leads to the log', async () => {
+  const phone = await restoredPhone(await exportText(base), {
+    time: base.time
+  });
+  phone.stores.instances.get('root').set('generation', '?');
+  phone.stores.instances.get('root-copy').set('generation', '1');
+  expect(contentsOf(phone.relaunch())).toEqual(whole);
+});
+
+test('a wipe does not inherit a restore that the root has forgotten', async () => {
+  const phone = damagedPhone(instances =>
+    instances.set('g2-records', new Map(instances.get('g1-records')))
+  );
+  await deleteAllData(phone.app);
+  expect(contentsOf(phone.relaunch())).toMatchObject({
+    workouts: [],
+    notes: []
+  });
+  expect(phone.app.log.notices()).toEqual([]);
+});
+
+test('a wipe that could not clear the old log says so', async () => {
+  const { app, stores, toasts } = damagedPhone(() => {});
+  stores.reset(n => stores.writes[n - 1].instance === 'g1-records');
+  await deleteAllData(app);
+  expect(toasts()).toMatchObject([
+    { failure: true, message: expect.stringContaining('not deleted yet') }
+  ]);
 });

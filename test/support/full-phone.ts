@@ -48,7 +48,8 @@ export function fullPhone() {
           waistCm: 84,
           chestCm: null,
           armCm: null,
-          thighCm: null
+          thighCm: null,
+          createdAt: NOW - 9000
         }
       ],
       workouts: [

@@ -1,7 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import {
   memo,
-  useDeferredValue,
+  useEffect,
   useMemo,
   useState,
   type ReactElement,
@@ -28,6 +28,8 @@ import { SectionHeading } from '../ui/section';
 import { View } from '../ui/styled';
 
 const RECENT_COUNT = 8;
+/** Long enough for the typed letter to be drawn first. */
+const SEARCH_DELAY_MS = 30;
 
 interface ExerciseListProps {
   /** The picker lists recent exercises first, and leaves hidden ones out. */
@@ -127,7 +129,11 @@ const Results = memo(function Results({
 export function ExerciseList(props: ExerciseListProps): ReactNode {
   const [typed, setTyped] = useState('');
   const [category, setCategory] = useState<Category | null>(null);
-  const query = useDeferredValue(typed.trim());
+  const [query, setQuery] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setQuery(typed.trim()), SEARCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
   return (
     <View className="flex-1">
       <View className="gap-1 px-4 pt-2">

@@ -3,19 +3,9 @@ import {
   type FlashListProps,
   type FlashListRef
 } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View, type ViewProps } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { LIST_PROPS } from './screen';
-
-/** A browser can report a row's layout after the row has gone or been reused, and FlashList throws on that. */
-function Cell({ onLayout, ...props }: ViewProps): ReactNode {
-  const current = useRef(onLayout);
-  useLayoutEffect(() => {
-    current.current = onLayout;
-    return () => (current.current = undefined);
-  }, [onLayout]);
-  return <View {...props} onLayout={event => current.current?.(event)} />;
-}
 
 /** Otherwise a row that is added at the top starts out of view. */
 const UNANCHORED = { disabled: true };
@@ -25,7 +15,10 @@ interface LongListProps<Row> extends FlashListProps<Row> {
   filter?: string;
 }
 
-/** A recycling list of records. A row that is a string is a heading. */
+/**
+ * A recycling list of records. A row that is a string is a heading. Never change
+ * its data in a transition: FlashList throws if such a render is interrupted.
+ */
 export function LongList<Row extends string | { id: string }>({
   filter,
   ...props
@@ -38,7 +31,7 @@ export function LongList<Row extends string | { id: string }>({
     <FlashList
       {...LIST_PROPS}
       ref={list}
-      CellRendererComponent={Cell}
+
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
       getItemType={row => typeof row}
       onScrollBeginDrag={() => Keyboard.dismiss()}

@@ -8,4 +8,6 @@ export interface Measurement {
   chestCm: number | null;
   armCm: number | null;
   thighCm: number | null;
+  /** Orders the measurements of one day. */
+  createdAt: number;
 }

@@ -1,11 +1,12 @@
 import { cachedPerObject } from '@/lib/collections';
+import { compareText } from '@/lib/text';
 import { matcherFor, wordsOf } from '@/lib/text-search';
 import type { Exercise } from './exercise.types';
 
 const keyOf = cachedPerObject(({ name }: Exercise) => wordsOf(name).join(' '));
 
 export function compareNames(a: Exercise, b: Exercise): number {
-  return keyOf(a) < keyOf(b) ? -1 : Number(keyOf(a) > keyOf(b));
+  return compareText(keyOf(a), keyOf(b));
 }
 
 /** The exact name first, then recently used ones, then the shortest names. */

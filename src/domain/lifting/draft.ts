@@ -106,6 +106,7 @@ export function endOfDraft(draft: WorkoutDraft, now: number): number {
   const lastActive = draft.lastTickAt ?? draft.startedAt;
   return Math.max(
     draft.startedAt,
+    lastActive,
     now - lastActive > MAX_IDLE_MS ? lastActive : now
   );
 }

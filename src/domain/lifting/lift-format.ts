@@ -8,6 +8,8 @@ import type { Metric } from './lift-bests';
 import type { SetValues } from './set-fields';
 import type { LiftSet } from './workout.types';
 
+export const TOO_MANY_REPS = `No estimate above ${MAX_ESTIMATE_REPS} reps`;
+
 const METRIC_LABELS: Record<Metric, string> = {
   e1rm: 'Estimated 1RM',
   maxWeight: 'Heaviest weight',
@@ -104,9 +106,7 @@ export function describeEstimate(
   const estimate = estimateOneRepMax(weightKg ?? 0, reps ?? 0);
   if (estimate !== null) return `Est. ${formatEstimate(estimate, unit)}`;
   if (!weightKg) return 'No estimate without weight';
-  return reps
-    ? `No estimate above ${MAX_ESTIMATE_REPS} reps`
-    : 'No estimate without a rep';
+  return reps ? TOO_MANY_REPS : 'No estimate without a rep';
 }
 
 /** How an estimate follows from its set. */

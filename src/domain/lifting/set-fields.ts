@@ -23,6 +23,13 @@ export function fieldsOf(kind: ExerciseKind): SetField[] {
   return kind === 'time' ? ['durationSec'] : ['weightKg', 'reps'];
 }
 
+/** Only the values that a type of exercise has fields for. */
+export function valuesFor(kind: ExerciseKind, set: SetValues): SetValues {
+  const values = { ...NO_VALUES };
+  for (const field of fieldsOf(kind)) values[field] = set[field];
+  return values;
+}
+
 export function valueText(
   field: SetField,
   value: number | null,

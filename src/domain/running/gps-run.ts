@@ -16,6 +16,7 @@ interface GpsRunSource extends RecordRef, Timeline {
   fixes: readonly Fix[];
   type: RunType;
   notes: string;
+  leftOutOfBests?: boolean;
 }
 
 /** Turns fixes into a finished run, for the recorder and for files alike. */
@@ -34,7 +35,7 @@ export function buildGpsRun(source: GpsRunSource): {
       type: source.type,
       treadmill: false,
       notes: source.notes,
-      leftOutOfBests: false,
+      leftOutOfBests: source.leftOutOfBests ?? false,
       measured: {
         distanceM,
         durationSec,

@@ -7,6 +7,9 @@ export interface Recording extends RecordRef {
   pauses: Pause[];
   /** When the current pause began, or null while the clock runs. */
   pausedAt: number | null;
+  /** The last sign of life before a long silence, until the user says if that counts. */
+  silentSince: number | null;
+  leftOutOfBests: boolean;
   type: RunType;
   notes: string;
 }

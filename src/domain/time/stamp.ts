@@ -1,3 +1,4 @@
+import { compareText } from '@/lib/text';
 import { DAY_MS, MINUTE_MS, type Day } from './day';
 
 /** When something started, and how far its wall clock was ahead of UTC. */
@@ -21,7 +22,7 @@ export function refOf({ id, startedAt, utcOffsetMin }: RecordRef): RecordRef {
 
 /** The order of history, oldest first. Ids settle equal times. */
 export function compareRefs(a: RecordRef, b: RecordRef): number {
-  return a.startedAt - b.startedAt || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
+  return a.startedAt - b.startedAt || compareText(a.id, b.id);
 }
 
 /** The local day on which it started, wherever it is viewed from. */

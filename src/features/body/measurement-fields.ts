@@ -4,7 +4,7 @@ import { RANGES } from '@/domain/limits';
 import { numberText, type NumberRule } from '@/domain/units/number-input';
 import type { WeightUnit } from '@/domain/units/units';
 
-type MeasurementKey = Exclude<keyof Measurement, 'id' | 'date'>;
+type MeasurementKey = Exclude<keyof Measurement, 'id' | 'date' | 'createdAt'>;
 
 interface MeasurementField {
   key: MeasurementKey;

@@ -3,6 +3,7 @@ import { RANGES } from '@/domain/limits';
 import { id } from '../schemas/field.schemas';
 import {
   draftSetSchema,
+  endsAfterStart,
   exerciseSchema,
   templateItemSchema,
   templateSchema,
@@ -14,7 +15,11 @@ import {
   setAsideSchema,
   settingsSchema
 } from '../schemas/personal.schemas';
-import { routeSchema, runSchema } from '../schemas/running.schemas';
+import {
+  hasPossibleFigures,
+  routeSchema,
+  runSchema
+} from '../schemas/running.schemas';
 
 export const BACKUP_APP = 'chalkmile';
 
@@ -40,12 +45,15 @@ export const backupSettingsSchema = settingsSchema.omit({ welcomed: true });
  */
 export const ROW_SCHEMAS = {
   exercises: exerciseSchema.extend({ createdAt: isoInstant }),
-  workouts: workoutSchema.omit({ exercises: true }).extend({
-    startedAt: isoInstant,
-    endedAt: isoInstant.nullable(),
-    status: z.enum(['draft', 'completed']),
-    lastTickAt: isoInstant.optional()
-  }),
+  workouts: workoutSchema
+    .omit({ exercises: true })
+    .extend({
+      startedAt: isoInstant,
+      endedAt: isoInstant.nullable(),
+      status: z.enum(['draft', 'completed']),
+      lastTickAt: isoInstant.optional()
+    })
+    .refine(endsAfterStart, 'it ends before it starts'),
   workoutExercises: z.object({
     id: z.string(),
     workoutId: id,
@@ -59,18 +67,28 @@ export const ROW_SCHEMAS = {
   }),
   templates: templateSchema.omit({ items: true }).extend(dated),
   templateItems: templateItemSchema.extend({ templateId: id, order }),
-  runs: runSchema.extend({
-    startedAt: isoInstant,
-    source: z.enum(['gps', 'manual']),
-    status: z.enum(['recording', 'paused', 'completed']),
-    measured: runSchema.shape.measured
-      .unwrap()
-      .extend({ endedAt: isoInstant })
-      .nullable(),
-    pausedAt: isoInstant.optional()
-  }),
+  runs: runSchema
+    .extend({
+      startedAt: isoInstant,
+      source: z.enum(['gps', 'manual']),
+      status: z.enum(['recording', 'paused', 'completed']),
+      measured: runSchema.shape.measured
+        .unwrap()
+        .extend({ endedAt: isoInstant })
+        .nullable(),
+      pausedAt: isoInstant.optional(),
+      silentSince: isoInstant.optional()
+    })
+    .refine(
+      run => run.status !== 'completed' || hasPossibleFigures(run),
+      'its distance or duration is out of range'
+    )
+    .refine(
+      run => (run.status === 'paused') === (run.pausedAt !== undefined),
+      'its status and pausedAt disagree'
+    ),
   runPoints: routeSchema.extend({ runId: id }),
-  measurements: measurementSchema,
+  measurements: measurementSchema.extend({ createdAt: isoInstant }),
   notes: noteSchema.extend(dated),
   setAside: setAsideSchema
 };

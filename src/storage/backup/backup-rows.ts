@@ -1,11 +1,19 @@
 import type { WorkoutDraft } from '@/domain/lifting/draft.types';
-import type { Workout } from '@/domain/lifting/workout.types';
 import { packFixes } from '@/domain/running/fix-packing';
 import type { Recording } from '@/domain/running/recording.types';
-import type { Fix, Run } from '@/domain/running/run.types';
+import type { Fix } from '@/domain/running/run.types';
 import type { RecordRef } from '@/domain/time/stamp';
+import { groupBy } from '@/lib/collections';
 import type { Log } from '../log';
 import { toIso, type Collection, type FileRow } from './backup-format';
+import {
+  entryRows,
+  recordingRow,
+  runRow,
+  setRows,
+  withIsoDates,
+  workoutRow
+} from './record-rows';
 
 /** What is in progress, which memory may hold more of than storage. */
 export interface InProgress {
@@ -19,111 +27,6 @@ type Batches<Row> = (() => Row[])[];
 type BackupRows = { [Name in Collection]: Batches<FileRow<Name>> } & {
   personalBests: Batches<object>;
 };
-
-const withIsoDates = <T extends { createdAt: number; updatedAt: number }>(
-  record: T
-): Omit<T, 'createdAt' | 'updatedAt'> & {
-  createdAt: string;
-  updatedAt: string;
-} => ({
-  ...record,
-  createdAt: toIso(record.createdAt),
-  updatedAt: toIso(record.updatedAt)
-});
-
-function workoutRow(workout: Workout | WorkoutDraft): FileRow<'workouts'> {
-  const { id, utcOffsetMin, templateId, notes } = workout;
-  const shared = {
-    id,
-    startedAt: toIso(workout.startedAt),
-    utcOffsetMin,
-    templateId,
-    notes
-  };
-  if ('endedAt' in workout) {
-    return {
-      ...shared,
-      endedAt: toIso(workout.endedAt),
-      status: 'completed',
-      fingerprint: workout.fingerprint
-    };
-  }
-  const lastTickAt =
-    workout.lastTickAt === null ? undefined : toIso(workout.lastTickAt);
-  return {
-    ...shared,
-    endedAt: null,
-    status: 'draft',
-    fingerprint: null,
-    lastTickAt
-  };
-}
-
-/** A finished workout's exercises and sets are named by their position. */
-const idAt = (child: object, parentId: string, order: number): string =>
-  'id' in child ? String(child.id) : `${parentId}.${order}`;
-
-function entryRows({
-  id,
-  exercises
-}: Workout | WorkoutDraft): FileRow<'workoutExercises'>[] {
-  return exercises.map((entry, order) => ({
-    id: idAt(entry, id, order),
-    workoutId: id,
-    exerciseId: entry.exerciseId,
-    order
-  }));
-}
-
-function setRows({ id, exercises }: Workout | WorkoutDraft): FileRow<'sets'>[] {
-  return exercises.flatMap((entry, position) => {
-    const workoutExerciseId = idAt(entry, id, position);
-    return entry.sets.map((set, order) => ({
-      id: idAt(set, workoutExerciseId, order),
-      workoutExerciseId,
-      order,
-      ...set
-    }));
-  });
-}
-
-function runRow(run: Run): FileRow<'runs'> {
-  const { measured } = run;
-  return {
-    ...run,
-    startedAt: toIso(run.startedAt),
-    source: measured ? 'gps' : 'manual',
-    status: 'completed',
-    measured: measured && { ...measured, endedAt: toIso(measured.endedAt) }
-  };
-}
-
-function recordingRow({
-  id,
-  startedAt,
-  utcOffsetMin,
-  pausedAt,
-  type,
-  notes
-}: Recording): FileRow<'runs'> {
-  return {
-    id,
-    startedAt: toIso(startedAt),
-    utcOffsetMin,
-    durationSec: 0,
-    distanceM: 0,
-    type,
-    treadmill: false,
-    notes,
-    leftOutOfBests: false,
-    measured: null,
-    fingerprint: null,
-    source: 'gps',
-    ...(pausedAt === null
-      ? { status: 'recording' }
-      : { status: 'paused', pausedAt: toIso(pausedAt) })
-  };
-}
 
 /** For whoever reads the file. A restore works them out again. */
 function bestRows(log: Log): object[] {
@@ -158,9 +61,17 @@ function bestRows(log: Log): object[] {
   return [...lifts, ...runs];
 }
 
+/** Damage can leave a record in two months, which a restore would refuse. */
+function oncePerId<T extends RecordRef>(records: T[]): T[] {
+  return [...groupBy(records, ({ id }) => id).values()].map(([first]) => first);
+}
+
 export function backupRows(log: Log, { draft, run }: InProgress): BackupRows {
-  const workouts = [...log.workouts.all(), ...(draft ? [draft] : [])];
-  const runs = log.runs.all();
+  const workouts = oncePerId([
+    ...log.workouts.all(),
+    ...(draft ? [draft] : [])
+  ]);
+  const runs = oncePerId(log.runs.all());
   // Packed now, because a live run's fixes go on growing.
   const livePoints = run
     ? [
@@ -218,7 +129,12 @@ export function backupRows(log: Log, { draft, run }: InProgress): BackupRows {
       () => livePoints
     ],
     personalBests: [() => bestRows(log)],
-    measurements: [() => log.measurements()],
+    measurements: [
+      () =>
+        log
+          .measurements()
+          .map(each => ({ ...each, createdAt: toIso(each.createdAt) }))
+    ],
     notes: log.notes().map(note => () => [withIsoDates(note)]),
     // Last, so that it has whatever the reads above had to set aside.
     setAside: [() => log.setAside()]

@@ -96,8 +96,22 @@ function nestRunning(
   );
   if (!open) return { runs, routes, run: null };
   const { points = '', pauses = [] } = routes.get(open.id) ?? {};
-  const { type, notes, pausedAt = null } = open;
-  const recording = { ...refOf(open), pauses, pausedAt, type, notes };
+  const {
+    type,
+    notes,
+    leftOutOfBests,
+    pausedAt = null,
+    silentSince = null
+  } = open;
+  const recording = {
+    ...refOf(open),
+    pauses,
+    pausedAt,
+    silentSince,
+    leftOutOfBests,
+    type,
+    notes
+  };
   return { runs, routes, run: { recording, fixes: unpackFixes(points) } };
 }
 

@@ -53,6 +53,16 @@ export const workoutSchema = z.object({
   fingerprint
 }) satisfies z.ZodType<Workout>;
 
+export function endsAfterStart({
+  startedAt,
+  endedAt
+}: {
+  startedAt: number;
+  endedAt: number | null;
+}): boolean {
+  return endedAt === null || endedAt >= startedAt;
+}
+
 const typed = z.string().optional();
 
 export const draftSetSchema = z.object({

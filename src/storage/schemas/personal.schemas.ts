@@ -25,7 +25,8 @@ export const measurementSchema = z.object({
   waistCm: girth,
   chestCm: girth,
   armCm: girth,
-  thighCm: girth
+  thighCm: girth,
+  createdAt: instant
 }) satisfies z.ZodType<Measurement>;
 
 export const noteSchema = z.object({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { inRange, RANGES } from '@/domain/limits';
 import { isPackedFixes } from '@/domain/running/fix-packing';
 import type { Recording } from '@/domain/running/recording.types';
 import {
@@ -60,6 +61,21 @@ export const runSchema = z.object({
   fingerprint
 }) satisfies z.ZodType<Run>;
 
+/** Each figure is what GPS measured or what a form takes, and no best takes no time. */
+export function hasPossibleFigures(
+  run: Pick<Run, 'distanceM' | 'durationSec' | 'measured'>
+): boolean {
+  const { distanceM, measured } = run;
+  const asMeasured = distanceM === measured?.distanceM;
+  if (!asMeasured && !inRange(distanceM, RANGES.manualRunM)) return false;
+  if (run.durationSec === 0)
+    return asMeasured && distanceM < STANDARD_DISTANCES[0];
+  return (
+    run.durationSec === measured?.durationSec ||
+    inRange(run.durationSec, RANGES.manualRunSeconds)
+  );
+}
+
 export const routeSchema = z.object({
   points: packedFixes,
   pauses
@@ -69,6 +85,8 @@ export const recordingSchema = z.object({
   ...refFields,
   pauses,
   pausedAt: instant.nullable(),
+  silentSince: instant.nullable(),
+  leftOutOfBests: z.boolean(),
   type,
   notes
 }) satisfies z.ZodType<Recording>;

@@ -36,6 +36,7 @@ export function MeasurementEditorScreen({
       log.measurements().find(({ id }) => id === params?.measurementId) ?? {
         id: app.services.newId(),
         date: isoDay(todayOf(app.services.clock)),
+        createdAt: app.services.clock.now(),
         ...BLANK
       }
   );

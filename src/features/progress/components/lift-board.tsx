@@ -8,7 +8,11 @@ import { ShortList } from '@/components/ui/short-list';
 import { View } from '@/components/ui/styled';
 import { beats } from '@/domain/lifting/estimate';
 import { marksOf } from '@/domain/lifting/lift-bests';
-import { formatChange, formatMetric } from '@/domain/lifting/lift-format';
+import {
+  formatChange,
+  formatMetric,
+  TOO_MANY_REPS
+} from '@/domain/lifting/lift-format';
 import type { WeightUnit } from '@/domain/units/units';
 import { capitalise } from '@/lib/text';
 import { matcherFor } from '@/lib/text-search';
@@ -42,8 +46,7 @@ function describe(
   const best = allTime[metric]?.value ?? 0;
   const behind = beats(best, mark.value);
   return {
-    detail:
-      metric === 'maxWeight' ? 'No estimate above 12 reps' : capitalise(rest),
+    detail: metric === 'maxWeight' ? TOO_MANY_REPS : capitalise(rest),
     value: formatMetric(metric, mark.value, unit),
     valueDetail: !compared
       ? SHORT_NAMES[metric]

@@ -53,7 +53,7 @@ export function useRunForm(run: Run | undefined): RunForm {
   const duration = useEntry(storedText, text => {
     if (text.trim() === '')
       return { error: 'Enter the time, like 2500 for 25:00' };
-    return run && text === storedText
+    return run?.durationSec && text === storedText
       ? { value: run.durationSec }
       : readDuration(text, RANGES.manualRunSeconds);
   });

@@ -36,7 +36,10 @@ export function RunRecorderScreen({
     app.recorderStore,
     ({ run }) => run && (run.recording.pausedAt === null ? 'running' : 'paused')
   );
-  const silentSince = useStore(app.recorderStore, state => state.silentSince);
+  const silentSince = useStore(
+    app.recorderStore,
+    ({ run }) => run?.recording.silentSince ?? null
+  );
   const [step, setStep] = useState<'record' | 'finish' | 'leave'>('record');
 
   function finish(at?: number): void {

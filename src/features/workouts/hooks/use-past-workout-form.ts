@@ -107,6 +107,8 @@ export function usePastWorkoutForm(
     const endedAt =
       draft.startedAt +
       (minutes.changed ? (minutes.value ?? 0) * MINUTE_MS : lengthMs);
+    if (endedAt > Math.max(clock.now() + MINUTE_MS, workout?.endedAt ?? 0))
+      return showProblem(app, 'With that duration it would end in the future');
     const saved = {
       ...workoutOfDraft(draft, endedAt),
       fingerprint: workout?.fingerprint ?? null
