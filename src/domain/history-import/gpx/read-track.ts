@@ -6,15 +6,7 @@ import { isRunning } from '../names/activity-words';
 import type { ImportContext, TrackSource } from '../source.types';
 import { quoted, shorten } from '../text';
 import type { Track } from './parse-tracks';
-
-/** Strava's older exports number their sports. */
-const STRAVA_SPORTS = new Map([
-  ['1', 'cycling'],
-  ['4', 'hiking'],
-  ['9', 'running'],
-  ['10', 'walking']
-]);
-const NO_SPORT = /^(|unknown|undefined|generic|uncategorized)$/i;
+import { sportOf } from './track-sport';
 
 /** Measures a track by the recorder's rules, or refuses it. */
 export function readTrack(
@@ -23,8 +15,8 @@ export function readTrack(
   { now, offsetAt, newId }: ImportContext
 ): TrackSource {
   const { start, segments, unusablePoints } = track;
-  const sport = STRAVA_SPORTS.get(track.sport) ?? track.sport;
-  if (!NO_SPORT.test(sport) && !isRunning(sport)) {
+  const sport = sportOf(track);
+  if (sport && !isRunning(sport)) {
     throw new Refusal(`The track is marked as ${quoted(sport)}, not as a run.`);
   }
   if (!start) {

@@ -84,6 +84,29 @@ test('points with no time or position are counted', async () => {
   expect(plan.left).toEqual({ points: '2 GPS points' });
 });
 
+describe('a track with no type', () => {
+  const named = name =>
+    GPX.replace(/<name>.*?<\/name>/g, '').replace(
+      '<type>running</type>',
+      `<name>${name}</name>`
+    );
+
+  test.each([
+    ['Cycling 5/2/24 9:00 pm', 'Cycling'],
+    ['Mountain Biking 5/2/24 9:00 pm', 'Mountain Biking'],
+    ['Evening Ride', 'Ride']
+  ])('is refused if its app named it %s', async (name, sport) => {
+    expect(await refusalOf(named(name))).toMatch(`marked as “${sport}”`);
+  });
+
+  test.each(['Running 5/2/24 9:00 pm', 'Bike path loop'])(
+    'is a run if it is named %s',
+    async name => {
+      expect(await runIn(named(name))).toMatchObject(MEASURED);
+    }
+  );
+});
+
 test('each track of a file is judged on its own', async () => {
   const plan = await planFiles(
     GPX.replace(
