@@ -33,8 +33,18 @@ export function isRunning(name: string): boolean {
   return (namesRunning(name) || isTreadmill(name)) && !namesOtherCardio(name);
 }
 
-/** Whether the weight logged under this name is help, not load. */
-export const isAssisted = mentions(
+const namesAssistance = mentions(
   'assist|assisted|ass?istid[ao]s?|assistée?s?|assistit[aeio]|assistiert[a-z]*|unterstütz[a-z]*|geassisteerde?|destekli|yardımlı|wspomagan[a-z]*|поддержкой|помощью|гравитроне?',
   '辅助|輔助|アシスト|補助|어시스트|어시스티드'
 );
+
+const namesBand = mentions('bands?|banded|banda|élastique', '弹力带|バンド');
+const namesPullUp = mentions(
+  '(pull|chin|muscle) ?ups?|klimmzuge?|dominadas?|tractions?',
+  '引体向上|懸垂'
+);
+
+/** Whether the weight logged under this name is help, not load. */
+export function isAssisted(name: string): boolean {
+  return namesAssistance(name) || (namesBand(name) && namesPullUp(name));
+}

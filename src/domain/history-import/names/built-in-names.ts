@@ -15,6 +15,9 @@ const VAGUE = new Set(
   'press raise extension pull push hold sit hang rope ball trainer'.split(' ')
 );
 
+/** Said as often of dumbbells or a machine as of the barbell lift. */
+const ANY_EQUIPMENT = /shoulder\W+press|press de hombro/i;
+
 interface KnownName extends NameWords {
   exercise: Exercise;
 }
@@ -48,7 +51,9 @@ function namesOf({ name, kind }: Exercise): string[] {
 
 /** The built-in exercise with the same movement and the same equipment. */
 export function sameBuiltIn(name: string): Exercise | undefined {
-  return knownNames().get(nameWords(name).key)?.exercise;
+  const { key, equipment } = nameWords(name);
+  if (!equipment && ANY_EQUIPMENT.test(name)) return undefined;
+  return knownNames().get(key)?.exercise;
 }
 
 /** The built-in exercise with the same action and most else in common. */

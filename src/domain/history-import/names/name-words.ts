@@ -1,4 +1,6 @@
+import { foldText } from '@/lib/text-search';
 import { plainWords } from '../text';
+import { TRANSLATIONS } from './translations.data';
 
 const EQUIPMENT = new Set(
   'barbell dumbbell kettlebell cable machine smith ezbar trapbar band plate'.split(
@@ -9,6 +11,7 @@ const EQUIPMENT = new Set(
 /** Other spellings of a word or phrase, in the singular, applied in order. */
 // prettier-ignore
 const SPELLINGS = [
+  ...TRANSLATIONS,
   ['(pull|chin|push|sit|step|muscle|get) up', '$1up'],
   ['press ?up', 'pushup'],
   ['(pull|push) down', '$1down'],
@@ -31,21 +34,19 @@ const SPELLINGS = [
   ['ohp|(strict )?military press|shoulder press', 'overhead press'],
   ['bicep curl', 'curl'],
   ['hamstring curl', 'leg curl'],
+  // One word each, so that they are not taken for a curl of the arm.
+  ['(neck|jefferson) curl', '$1curl'],
   ['back squat', 'squat'],
-  ['bent over row', 'row'],
+  ['bent over( barbell| dumbbell)? row', '$1 row'],
   ['body weight', 'bodyweight'],
-  ['smith machine', 'smith'],
+  ['smith machine|machine smith', 'smith'],
   ['ez( curl)? bar|ez', 'ezbar'],
   ['(trap|hex) bar', 'trapbar'],
   ['kb', 'kettlebell'],
-  ['bb|langhantel|bilanciere|barr[ae](?! fix)', 'barbell'],
-  ['db|dumbell|kurzhantel|haltere?|mancuerna|manubrio?', 'dumbbell'],
-  ['maschine|maquina|macchina', 'machine'],
-  ['bankdrucken|developpe couche|supino( reto)?|press de banca|panca piana', 'bench press'],
-  ['kniebeugen?|agachamento|sentadilla', 'squat'],
-  ['kreuzheben|souleve de terre|levantamento terra|peso muerto|stacco da terra', 'deadlift'],
+  ['bb', 'barbell'],
+  ['db|dumbell', 'dumbbell'],
   ['flat|conventional|and|with|on|the', '']
-].map(([from, to]) => [new RegExp(` (?:${from})(?= )`, 'g'), ` ${to}`] as const);
+].map(([from, to]) => [new RegExp(` (?:${foldText(from)})(?= )`, 'g'), ` ${to}`] as const);
 
 export interface NameWords {
   /** Equal for names that differ only in order, case, plurals or spelling. */
@@ -64,7 +65,9 @@ export function nameWords(name: string): NameWords {
     (spelt, [from, to]) => spelt.replace(from, to),
     ` ${singular.join(' ')} `
   );
-  const words = [...new Set(text.split(' ').filter(Boolean))];
+  const words = text
+    .split(' ')
+    .filter((word, i, all) => word && all.lastIndexOf(word) === i);
   return {
     key: [...words].sort().join(' '),
     movement: words.filter(word => !EQUIPMENT.has(word)),

@@ -33,6 +33,7 @@ export const UNSPOKEN_EQUIPMENT: Record<string, string[]> = {
 /** What other apps call the same movement on the same equipment. */
 // prettier-ignore
 export const OTHER_NAMES: Record<string, string[]> = {
+  'Incline Bench Press': ['Incline Barbell Press'],
   'Incline Dumbbell Press': ['Incline Dumbbell Bench Press'],
   'Decline Dumbbell Press': ['Decline Dumbbell Bench Press'],
   'Smith Machine Incline Press': ['Smith Machine Incline Bench Press'],
@@ -50,7 +51,7 @@ export const OTHER_NAMES: Record<string, string[]> = {
   'Machine Row': ['Seated Machine Row'],
   'Straight-Arm Pulldown': ['Straight Arm Lat Pulldown', 'Straight Arm Pushdown'],
   'Back Extension': ['Hyperextension', 'Back Extension Hyperextension'],
-  'Overhead Press': ['Standing Barbell Overhead Press'],
+  'Overhead Press': ['Standing Overhead Press'],
   'Machine Shoulder Press': ['Seated Machine Shoulder Press'],
   'Dumbbell Reverse Fly': ['Dumbbell Rear Delt Fly', 'Dumbbell Rear Delt Reverse Fly', 'Dumbbell Rear Delt Raise'],
   'Cable Reverse Fly': ['Cable Rear Delt Fly', 'Cable Rear Delt Reverse Fly'],
@@ -61,6 +62,7 @@ export const OTHER_NAMES: Record<string, string[]> = {
   'Triceps Pushdown': ['Straight Bar Triceps Pushdown'],
   'Rope Pushdown': ['Triceps Rope Pushdown'],
   'Machine Dip': ['Seated Machine Dip'],
+  'Stiff-Leg Deadlift': ['Straight Leg Deadlift'],
   'Leg Press': ['Seated Leg Press'],
   'Calf Press': ['Calf Press on Leg Press'],
   'Bodyweight Squat': ['Air Squat'],

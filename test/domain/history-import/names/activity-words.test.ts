@@ -32,12 +32,14 @@ test.each([
 test('assistance is recognised in translated names', () => {
   const assisted = [
     'Dip (Assisted)',
+    'Pull Up (Band)',
+    'Banded Chinups',
     'Barra Fixa (Assistida)',
     'Dominada (Asistida)',
     'Tractions Assistées',
     'Klimmzug (Unterstützt)'
   ];
-  expect([...assisted, 'Pull Up', 'Rowing Assis'].filter(isAssisted)).toEqual(
-    assisted
-  );
+  expect(
+    [...assisted, 'Pull Up', 'Squat (Band)', 'Rowing Assis'].filter(isAssisted)
+  ).toEqual(assisted);
 });

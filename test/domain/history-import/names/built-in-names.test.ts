@@ -31,6 +31,11 @@ test.each([
       'Barbell Bench Press',
       'Flat Barbell Bench Press',
       'Supino (Barra)',
+      'Bench Press (Bar)',
+      'Жим лежа (Штанга)',
+      '卧推 （杠铃）',
+      'ベンチプレス (バーベル)',
+      '벤치 프레스 (바벨)',
       'Bankdrücken (Langhantel)'
     ]
   ],
@@ -42,7 +47,16 @@ test.each([
   ['Pull-Up', ['Pull Up', 'Pullups', 'Pull Up (Weighted)']],
   ['Dumbbell Curl', ['Bicep Curl (Dumbbell)', 'DB Biceps Curls']],
   ['Dumbbell Bench Press', ['Bench Press (Dumbbell)']],
-  ['Smith Machine Squat', ['Squat (Smith Machine)']],
+  [
+    'Smith Machine Squat',
+    ['Squat (Smith Machine)', 'Sentadilla (Máquina Smith)']
+  ],
+  [
+    'Barbell Row',
+    ['Bent Over Barbell Row', 'Remo Inclinado (Barra)', 'Bent Over Row (Bar)']
+  ],
+  ['Overhead Press', ['Barbell Shoulder Press', 'Standing Military Press']],
+  ['Lying Leg Curl', ['Curl de Piernas Acostado (Máquina)']],
   [
     'Close-Grip Bench Press',
     [
@@ -62,6 +76,9 @@ test.each([
   ['Squat (Band)', 'quads'],
   ['Deadlift (Dumbbell)', 'lowerBack'],
   ['Standing Leg Curl', 'hamstrings'],
+  ['Shoulder Press', 'frontDelts'],
+  ['Safety Squat Bar', 'quads'],
+  ['Присед (Гантели)', 'quads'],
   ['Spider Curl', 'biceps'],
   ['Donkey Calf Raise', 'calves']
 ])('%s is another lift, nearest to one for the %s', (name, muscle) => {
@@ -69,9 +86,14 @@ test.each([
   expect(nearestBuiltIn(name).primaryMuscles).toContain(muscle);
 });
 
-test.each(['Tibialis Raise', 'Neck Extension', 'Yoga', '卧推', '???'])(
-  'nothing is near %s',
-  name => {
-    expect(nearestBuiltIn(name)).toBeUndefined();
-  }
-);
+test.each([
+  'Tibialis Raise',
+  'Neck Extension',
+  'Yoga',
+  'Neck Curl',
+  'Leg Warm Up',
+  '瑜伽',
+  '???'
+])('nothing is near %s', name => {
+  expect(nearestBuiltIn(name)).toBeUndefined();
+});
