@@ -18,8 +18,9 @@ export interface Layout {
   app: LiftingApp;
   /** The column of each field, or -1. */
   at: Record<Field, number>;
-  /** The units that the header names, or empty. */
-  weightUnit: string;
+  /** FitNotes on the iPhone has a weight column for each unit. */
+  weights: { column: number; unit: string }[];
+  /** The unit that the header names, or empty. */
   distanceUnit: string;
 }
 
@@ -45,7 +46,10 @@ export function layoutOf(header: string[], firstRow: string[]): Layout | null {
   while (names.at(-1)?.length === 0) names.pop();
 
   const { app, columns, fields, known } = APPS.map(({ app, fieldNamed }) => {
-    const columns = names.map(words => columnOf(words, fieldNamed));
+    const columns = names.map(
+      words =>
+        (app === 'Strong' && unitColumn(words)) || columnOf(words, fieldNamed)
+    );
     const named = columns.map(column => column.field);
     const fields = (app === 'Strong' && strongOrder(named, firstRow)) || named;
     return { app, columns, fields, known: fields.filter(Boolean).length };
@@ -55,6 +59,8 @@ export function layoutOf(header: string[], firstRow: string[]): Layout | null {
   for (const field of NEEDED) {
     const name = COLUMN_NAMES[app][field]?.[0];
     if (name && !fields.includes(field)) {
+      // Any lifting log has some of these names. Most must be this app's.
+      if (known * 2 <= names.length) return null;
       throw new Refusal(
         `This looks like a ${app} export, but it has no “${name}” column.`
       );
@@ -66,9 +72,20 @@ export function layoutOf(header: string[], firstRow: string[]): Layout | null {
   return {
     app,
     at,
-    weightUnit: columns[at.weight].unit,
+    weights: columns.flatMap(({ field, unit }, column) =>
+      column === at.weight || (app === 'FitNotes' && field === 'weight' && unit)
+        ? { column, unit }
+        : []
+    ),
     distanceUnit: columns[at.distance].unit
   };
+}
+
+/** Early versions of Strong head these two columns with only their unit. */
+function unitColumn(words: string[]): Column | undefined {
+  const unit = words.join('');
+  if (weightUnitNamed(unit)) return { field: 'weight', unit };
+  return distanceScaleNamed(unit) ? { field: 'distance', unit } : undefined;
 }
 
 function columnOf(words: string[], fieldNamed: Map<string, Field>): Column {

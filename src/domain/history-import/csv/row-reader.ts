@@ -1,5 +1,3 @@
-import { RANGES } from '@/domain/limits';
-import { toShown } from '@/domain/units/units';
 import { isRunning } from '../names/activity-words';
 import type { SourceRow } from '../source.types';
 import { memoised, oneLine, plainWords, textKey } from '../text';
@@ -7,9 +5,8 @@ import { CellError } from './cell-error';
 import { readClockLength } from './duration-cells';
 import type { Layout } from './layout';
 import { readNumberCell, type DecimalMark } from './number-cells';
-import { distanceScaleNamed, weightUnitNamed } from './unit-names';
-
-const MOST_WEIGHT = toShown(RANGES.weightKg.max, 'lb');
+import { distanceScaleNamed, unitReader } from './unit-names';
+import { weightReader } from './weight-cells';
 
 interface ReadRow {
   /** Strong lists rest timers and notes among the sets. */
@@ -24,19 +21,6 @@ function kindOfLabel(label: string): 'plain' | 'tag' | 'word' {
   return /^(.$|warm|drop|fail|热身)/.test(word) ? 'tag' : 'word';
 }
 
-function unitReader<T>(
-  named: (text: string) => T | null,
-  inHeader: string,
-  column: string
-): (cell: string) => T | null {
-  return memoised(cell => {
-    const text = cell.trim() || inHeader;
-    const unit = named(text);
-    if (text && !unit) throw new CellError(text, column, 'is not known.');
-    return unit;
-  });
-}
-
 /** Makes a reader for the part of a row that describes one set. */
 export function rowReader(
   layout: Layout,
@@ -45,7 +29,7 @@ export function rowReader(
   const { app, at } = layout;
   const numbers = (column: string, most?: number) =>
     memoised(cell => readNumberCell(cell.trim(), column, mark, most));
-  const weightIn = numbers('weight', MOST_WEIGHT);
+  const weightIn = weightReader(layout, mark);
   const repsIn = numbers('reps');
   const shortDistanceIn = numbers('distance');
   const longDistanceIn = numbers('distance', 999);
@@ -62,11 +46,6 @@ export function rowReader(
       'is not in hours, minutes and seconds, like 0:24:57.'
     );
   });
-  const weightUnitIn = unitReader(
-    weightUnitNamed,
-    layout.weightUnit,
-    'weight unit'
-  );
   const scaleIn = unitReader(
     distanceScaleNamed,
     layout.distanceUnit,
@@ -80,7 +59,7 @@ export function rowReader(
   return cells => {
     const exercise = nameIn(cells[at.exercise]);
     const label = labelIn(cells[at.setLabel] ?? '');
-    const weight = weightIn(cells[at.weight]) ?? 0;
+    const { weight, weightUnit } = weightIn(cells);
     const writtenReps = repsIn(cells[at.reps]);
     const reps = writtenReps || 0;
     const seconds = Math.round(secondsIn(cells[at.seconds]));
@@ -109,7 +88,7 @@ export function rowReader(
         exerciseKey: keyIn(exercise),
         group: cells[at.group] ?? '',
         weight,
-        weightUnit: weight ? weightUnitIn(cells[at.weightUnit] ?? '') : null,
+        weightUnit,
         reps,
         distance:
           scale && scale.per > 1

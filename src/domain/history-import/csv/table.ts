@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import type { Pacer } from '@/lib/pacer';
 import { Refusal } from '@/lib/refusal';
 import { layoutOf, type Layout } from './layout';
+import { rejoinText } from './unquoted-commas';
 
 /** How far down a title and other rows above the table may push the header. */
 const HEAD_LINES = 40;
@@ -36,7 +37,8 @@ export async function readTable(raw: string, pacer: Pacer): Promise<Table> {
     if (layout) {
       const firstRowNumber = i + 2;
       const body = text.slice(bodyStart);
-      const rows = await splitRows(body, delimiter, firstRowNumber, pacer);
+      const split = await splitRows(body, delimiter, firstRowNumber, pacer);
+      const rows = split.map(row => rejoinText(row, header.length, layout));
       return { layout, header, rows, firstRowNumber };
     }
   }

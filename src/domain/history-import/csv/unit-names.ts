@@ -1,5 +1,6 @@
 import type { DistanceUnit, WeightUnit } from '@/domain/units/units';
-import { plainWords } from '../text';
+import { memoised, plainWords } from '../text';
+import { CellError } from './cell-error';
 
 /** A file's distance unit, as so many to one of ours. */
 interface DistanceScale {
@@ -31,4 +32,18 @@ export function weightUnitNamed(text: string): WeightUnit | null {
 
 export function distanceScaleNamed(text: string): DistanceScale | null {
   return lookUp(DISTANCES, text);
+}
+
+/** Makes a reader for a unit cell. A blank one takes the header's unit. */
+export function unitReader<T>(
+  named: (text: string) => T | null,
+  inHeader: string,
+  column: string
+): (cell: string) => T | null {
+  return memoised(cell => {
+    const text = cell.trim() || inHeader;
+    const unit = named(text);
+    if (text && !unit) throw new CellError(text, column, 'is not known.');
+    return unit;
+  });
 }

@@ -16,6 +16,7 @@ const OMISSIONS = {
   nameless: ['#', 'row', 'No exercise is named.'],
   rest: ['#', 'rest timer', 'A rest is not a set.'],
   points: ['#', 'GPS point', 'No time or no position was recorded.'],
+  tooFast: ['The bests of #', 'run', 'Faster than the 1 km world record, so the distance or time is wrong. The run comes in, left out of bests.'],
   assistance: ['The assistance on #', 'set', 'Assistance is not load. The reps come in.'],
   ownWeight: ['Your body weight on #', 'set', 'It is not added load. The reps come in.'],
   timedWeight: ['The weight on #', 'timed set', 'A timed set keeps only its time.'],

@@ -9,6 +9,9 @@ import { writeFingerprint } from './fingerprint';
 import type { PlannedRun } from './plan.types';
 import { joinNotes, type Planning } from './planning';
 
+/** Just under the world record. A shorter run holds no best. */
+const FASTEST_KM_SEC = 130;
+
 /** A GPS run for each new track, and a manual run for each new running row. */
 export async function planRuns(
   { tracks, rowRuns }: Findings,
@@ -49,6 +52,10 @@ export async function planRuns(
       omissions.count('runLimits');
       return;
     }
+    // Minutes typed as seconds would otherwise hold a best for ever.
+    const km = distanceM / 1000;
+    const isTooFast = km >= 1 && seconds / km < FASTEST_KM_SEC;
+    if (isTooFast) omissions.count('tooFast');
     const sessionNotes = session.sets.length === 0 ? session.notes : [];
     planned.push({
       run: {
@@ -60,7 +67,7 @@ export async function planRuns(
         type: 'easy',
         treadmill: onTreadmill(exercise),
         notes: joinNotes([session.title, ...sessionNotes, row.note], planning),
-        leftOutOfBests: false,
+        leftOutOfBests: isTooFast,
         measured: null,
         fingerprint: writeFingerprint(print)
       }

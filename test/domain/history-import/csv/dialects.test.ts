@@ -1,5 +1,5 @@
 import { fixture, strong } from '../../../fixtures/history/history-files';
-import { METRIC, planFiles, wallTime } from '../plan-files';
+import { METRIC, planFiles, refusalOf, wallTime } from '../plan-files';
 
 const minutes = ({ startedAt, endedAt }) => (endedAt - startedAt) / 60_000;
 
@@ -59,6 +59,41 @@ describe('Strong', () => {
       distance: 'The distance on 1 set'
     });
     expect(plan.questions).toEqual([]);
+  });
+
+  test.each([
+    ['kg', 'km', 'Squat 100x5', 2000],
+    ['lb', 'mi', 'Squat 45.36x5', 3218.688]
+  ])(
+    'with columns headed only %s and %s',
+    async (weight, distance, line, metres) => {
+      const plan = await planFiles(
+        [
+          `Date,Workout Name,Exercise Name,Set Order,${weight},Reps,${distance},Seconds,Notes`,
+          '2016-02-01 18:00:00,A,Squat,0,100.0,5,0.0,0,',
+          '2016-02-01 18:00:00,A,Running,0,0.0,0,2.0,900,'
+        ].join('\n')
+      );
+      expect(plan.lines).toEqual([[line]]);
+      expect(plan.runs[0].run.distanceM).toBe(metres);
+      expect(plan.questions).toEqual([]);
+    }
+  );
+
+  test('a run that nobody could have run is left out of bests', async () => {
+    const plan = await planFiles(
+      strong(
+        '2024-03-04 18:00:00,Running,,,3000,20',
+        '2024-03-06 18:00:00,Running,,,1000,150',
+        '2024-03-08 18:00:00,Running,,,100,11'
+      )
+    );
+    expect(plan.runs.map(({ run }) => run.leftOutOfBests)).toEqual([
+      true,
+      false,
+      false
+    ]);
+    expect(plan.left).toEqual({ tooFast: 'The bests of 1 run' });
   });
 
   describe.each([
@@ -180,6 +215,41 @@ describe('FitNotes', () => {
       durationSec: 405,
       notes: 'Windy'
     });
+  });
+
+  test('takes the weight that was typed from a column for each unit', async () => {
+    const plan = await planFiles(
+      [
+        'Date,Exercise,Category,Weight (kg),Weight (lbs),Reps,Distance,Distance Unit,Time,Notes,Kind',
+        ...['62.50,137.79', '61.23,135.00', ',225', '80,'].map(
+          weights => `2024-03-04,Squat,Legs,${weights},5,,,,,wr`
+        )
+      ].join('\n')
+    );
+    expect(plan.workouts[0].exercises[0].sets.map(set => set.weightKg)).toEqual(
+      [62.5, 61.23497, 102.05828, 80].map(kg => expect.closeTo(kg, 4))
+    );
+  });
+
+  const withRow = row =>
+    `Date,Exercise,Category,Weight,Weight Unit,Reps,Distance,Distance Unit,Time,Comment\n2024-03-04,${row}`;
+
+  test.each([
+    ['Row (Wide, Slow),Back,40.0,kgs,8,,,,', 'Row (Wide, Slow) 40x8', ''],
+    ['Curl (7,7,7),Biceps,20.0,kgs,21,,,,', 'Curl (7,7,7) 20x21', ''],
+    ['Hang, One Arm,Back,,,,,,0:00:30,', 'Hang, One Arm 30s', ''],
+    ['Squat,Legs, Heavy,90.0,kgs,5,,,,', 'Squat 90x5', ''],
+    ['Squat,Legs,90.0,kgs,5,,,,Easy, add 5', 'Squat 90x5', 'Squat: Easy, add 5']
+  ])('reads the unquoted commas of %s', async (row, line, notes) => {
+    const plan = await planFiles(withRow(row));
+    expect([plan.lines, plan.workouts[0].notes]).toEqual([[[line]], notes]);
+  });
+
+  test.each([
+    'Squat,Legs,62,5,kgs,5,,,,',
+    'Squat, Low,Legs,62,5,kgs,5,,,,Easy, add 5'
+  ])('does not take the decimal comma of %s for one of them', async row => {
+    expect(await refusalOf(withRow(row))).toMatch(/Row 2 has 1\d columns/);
   });
 
   test.each([

@@ -95,6 +95,11 @@ test.each([
     /Hevy export, but it has no “reps” column/
   ],
   [
+    "another log's columns",
+    'Name,StartTime,EndTime,Lift,Kit,Reps,Weight,Distance,Status,RIR,Tempo',
+    /lacks the column names/
+  ],
+  [
     'an unknown weight unit',
     fixture('fitnotes.csv').replace('kgs', 'st'),
     /Row 2 has “st” as its weight unit/
