@@ -154,6 +154,7 @@ test('a failed write is shown and loses nothing, and a double tap on Finish save
   await phone.failWrites(false);
   await phone.doubleTap('Finish');
   await expect(phone.role('heading', 'Workout saved')).toBeVisible();
+  expect(await page.getByRole('status').count()).toBe(0);
   await page.reload();
   await phone.tab('History');
   await expect(phone.button(/^Squat, .* 1 set, 500 kg$/)).toHaveCount(1);
@@ -178,7 +179,7 @@ test('a past workout is edited, repeated, made a template and deleted', async ({
   await expect(phone.text('Started at 07:30')).toBeVisible();
   await expect(phone.group('Duration: 1 h 5 min')).toBeVisible();
   await expect(phone.group('Bench Press')).toContainText(
-    '100 kg × 8BestEst. 126.7 kg'
+    '100 kg × 8Est. 126.7 kg'
   );
 
   await phone.menu('Workout options', 'Save as template');

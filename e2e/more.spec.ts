@@ -93,6 +93,8 @@ test('a template is duplicated, reordered and deleted', async ({ phone }) => {
   await expect(phone.button(/^Start Upper A/)).toHaveAccessibleName(
     'Start Upper A copy'
   );
+  await phone.tab('History');
+  await expect(phone.button(/^Upper A,/).first()).toBeVisible();
 });
 
 test('a measurement is edited and deleted', async ({ phone }) => {
@@ -163,4 +165,16 @@ test('damage is told once, and the rest of the log opens', async ({
     setAside: [{ text: '[{"cut' }]
   });
   await expect(phone.text(/^1 damaged record/)).toBeVisible();
+});
+
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  test('a menu opens, and its item works', async ({ phone }) => {
+    await phone.open();
+    await phone.tab('History');
+    await phone.button('Add to history').tap();
+    await phone.role('menuitem', 'Log run manually').tap();
+    await expect(phone.field('Duration')).toBeVisible();
+  });
 });

@@ -58,7 +58,7 @@ test('the chart reads out a touched or dragged day, and opens its workout', asyn
   await expect(
     phone.button(/^Best estimated 1RM, .*Epley: [\d.]+ × \(1 \+ \d+ ÷ 30\)$/)
   ).toBeVisible();
-  await expect(phone.group(/^Change, 6 months: \+\d/)).toBeVisible();
+  await expect(phone.group(/^Since .*: \+\d/)).toBeVisible();
   const chart = phone.role('img', /^Estimated 1RM/);
   const readout = phone.readout();
   await expect(chart).toHaveAccessibleName(/ 33 days/);

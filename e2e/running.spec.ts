@@ -96,8 +96,12 @@ test('a manual run refuses bad figures, has exact distances, and offers a near m
     'Enter 0.01–621.37 mi',
     'The last two digits are seconds, up to 59'
   ]);
-  await phone.field('Duration').fill('5000');
   await phone.field('Distance (mi)').fill('13.1');
+  await phone.field('Duration').fill('1:45');
+  await expect(page.getByRole('alert')).toContainText(
+    'Nobody runs that in 1:45'
+  );
+  await phone.field('Duration').fill('5000');
   await expect(phone.text('15 m short of a half marathon')).toBeVisible();
   await phone.choose('10 km');
   await expect(phone.field('Distance (mi)')).toHaveValue('6.21');

@@ -145,6 +145,7 @@ export function sampleLifting(
       ...stamp,
       endedAt: stamp.startedAt + Math.round(random.between(48, 75)) * MINUTE_MS,
       templateId: templates[n % days.length].id,
+      templateName: templates[n % days.length].name,
       notes: random.between(0, 1) < 0.15 ? random.pick(NOTES) : '',
       exercises,
       fingerprint: null

@@ -7,6 +7,8 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useApp } from '@/components/hooks/use-app';
 import type { TabRoutes } from '@/components/navigation/routes';
 import { Icon } from '@/components/ui/icon';
 import { View } from '@/components/ui/styled';
@@ -32,6 +34,17 @@ const TABS = entriesOf({
     </Stack.Navigator>
   )
 }));
+
+function InProgressDot(): ReactNode {
+  const app = useApp();
+  const lifting = useStore(app.draftStore, ({ draft }) => draft !== null);
+  const running = useStore(app.recorderStore, ({ run }) => run !== null);
+  return (
+    (lifting || running) && (
+      <View className="absolute top-0 right-2 h-2 w-2 rounded-full bg-fill" />
+    )
+  );
+}
 
 export function TabNavigator(): ReactNode {
   const palette = usePalette();
@@ -64,6 +77,7 @@ export function TabNavigator(): ReactNode {
                 )}
               >
                 <Icon glyph={glyph} tone={focused ? 'accent' : 'quiet'} />
+                {name === 'Today' && <InProgressDot />}
               </View>
             ),
             tabBarLabel: ({ focused }) => (

@@ -9,7 +9,7 @@ import {
   type Mark,
   type Metric
 } from '@/domain/lifting/lift-bests';
-import { holderOf } from '@/domain/lifting/live-bests';
+import { recordSets } from '@/domain/lifting/live-bests';
 import { doneSetsOf } from '@/domain/lifting/session';
 import type { LiftSet, Workout } from '@/domain/lifting/workout.types';
 import { compareRefs, type RecordRef } from '@/domain/time/stamp';
@@ -24,11 +24,14 @@ export function standingFor(
     .find(standing => standing.exerciseId === exerciseId);
 }
 
-/** Most recently trained first. */
+/** Most recently trained first, and within a workout the heaviest. */
 export function standingsByRecency(
   standings: readonly LiftStanding[]
 ): LiftStanding[] {
-  return [...standings].sort((a, b) => compareRefs(b.last, a.last));
+  return [...standings].sort(
+    (a, b) =>
+      compareRefs(b.last, a.last) || (b.e1rm?.value ?? 0) - (a.e1rm?.value ?? 0)
+  );
 }
 
 /** What an exercise had come to before a workout. */
@@ -100,7 +103,7 @@ export function bestsHeldBy(log: LogView, workout: Workout): NewLiftBest[] {
     return METRICS_BY_KIND[exercise.kind].flatMap(metric => {
       const mark = standing?.[metric];
       if (mark?.id !== workout.id) return [];
-      without ??= log.liftBestsWithout(exerciseId, workout);
+      without ??= bestsOf(log.rivalsOf(exerciseId, workout));
       const previous = without[metric];
       return !previous || beats(mark.value, previous.value)
         ? { exercise, metric, mark, previous }
@@ -109,18 +112,23 @@ export function bestsHeldBy(log: LogView, workout: Workout): NewLiftBest[] {
   });
 }
 
-/** The sets of a saved workout that hold a best today. */
+/** The sets of a saved workout that beat a best at the time. */
 export function recordSetsOf(
   log: LogView,
   workout: Workout
 ): Set<LiftSet | undefined> {
   return new Set(
     workout.exercises.flatMap(({ exerciseId }) => {
-      const standing = standingFor(log, exerciseId);
-      const sets = doneSetsOf(workout.exercises, exerciseId);
-      return METRICS_BY_KIND[log.exercises.get(exerciseId).kind]
-        .filter(metric => standing?.[metric]?.id === workout.id)
-        .map(metric => holderOf(sets, metric));
+      const earlier = log
+        .rivalsOf(exerciseId, workout)
+        .filter(session => compareRefs(session, workout) < 0);
+      return [
+        ...recordSets(
+          doneSetsOf(workout.exercises, exerciseId),
+          log.exercises.get(exerciseId).kind,
+          bestsOf(earlier)
+        )
+      ];
     })
   );
 }

@@ -12,18 +12,11 @@ export function exerciseNames(
   ];
 }
 
-export function templateNameOf(
-  log: LogView,
-  { templateId }: Workout
-): string | undefined {
-  return log.templates().find(({ id }) => id === templateId)?.name;
-}
-
 /** Its template's name, or else such as "Squat + 3 more". */
 export function workoutTitle(log: LogView, workout: Workout): string {
   const [first = 'Workout', ...others] = exerciseNames(log, workout.exercises);
   return (
-    templateNameOf(log, workout) ??
+    workout.templateName ??
     (others.length > 0 ? `${first} +\u00a0${others.length}\u00a0more` : first)
   );
 }

@@ -1,11 +1,13 @@
 import type { Change } from '@/storage/change';
 import type { App } from './app.types';
-import { showToast } from './toast.actions';
+import { dismissToast, showToast } from './toast.actions';
+
+const SAVE_FAILED = 'save-failed';
 
 /** `retry` is for a change that is already on screen and only needs writing. */
 export function reportSaveFailure(app: App, retry?: () => boolean): void {
   showToast(app, {
-    id: 'save-failed',
+    id: SAVE_FAILED,
     message: "Couldn't save — try again",
     failure: true,
     action: retry && { label: 'Retry', run: retry }
@@ -20,11 +22,19 @@ export function attempt(
 ): boolean {
   try {
     write();
-    return true;
   } catch {
     reportSaveFailure(app, retry);
     return false;
   }
+  // Storage works again, so an earlier failure is either mended or out of date.
+  const earlier = app.toastStore
+    .getState()
+    .toasts.find(({ id }) => id === SAVE_FAILED);
+  if (earlier) {
+    dismissToast(app, SAVE_FAILED);
+    earlier.action?.run();
+  }
+  return true;
 }
 
 export function saveChange(app: App, change: Change): boolean {

@@ -50,7 +50,8 @@ export class Journal {
     if (writes.length === 1 && this.pending.size === 0) {
       const [[key, text]] = writes;
       // A tick or a fix rewrites its own key and nothing more.
-      const rewritesLive = areaOf(key) === 'live' && text !== null && this.get(key) !== undefined;
+      const rewritesLive =
+        areaOf(key) === 'live' && text !== null && this.get(key) !== undefined;
       if (rewritesLive) this.apply(writes[0]);
       else this.applyAll(writes);
       return;

@@ -1,9 +1,5 @@
 import type { Measurement } from '@/domain/body/measurement.types';
-import {
-  bestsOf,
-  type LiftBests,
-  type LiftStanding
-} from '@/domain/lifting/lift-bests';
+import type { LiftStanding } from '@/domain/lifting/lift-bests';
 import type { Session } from '@/domain/lifting/session';
 import type { Note } from '@/domain/notes/note.types';
 import type { Notice } from '@/domain/notices';
@@ -38,8 +34,8 @@ export interface Log {
   liftStandings(): readonly LiftStanding[];
   /** One entry for each workout with the exercise, oldest first. */
   sessions(exerciseId: string): readonly Session[];
-  /** An exercise's bests as they would be without one saved workout. */
-  liftBestsWithout(exerciseId: string, workout: RecordRef): LiftBests;
+  /** The few sessions that give the bests before a saved workout, or without it. */
+  rivalsOf(exerciseId: string, workout: RecordRef): Session[];
   /** The fastest effort at each distance that has one, shortest first. */
   runBests(): Effort[];
   /** One effort for each run that counts for bests, oldest first. */
@@ -79,11 +75,9 @@ export function openLog(generation: Generation, options: LogOptions): Log {
     liftStandings: () => derived.read(({ bests }) => bests.lifts),
     sessions: exerciseId =>
       derived.read(({ sessions }) => sessions.entries(exerciseId)),
-    liftBestsWithout: (exerciseId, workout) =>
-      bestsOf(
-        derived.read(({ sessions }) =>
-          sessions.leadersWithout(exerciseId, workout)
-        )
+    rivalsOf: (exerciseId, workout) =>
+      derived.read(({ sessions }) =>
+        sessions.leadersWithout(exerciseId, workout)
       ),
     runBests: () =>
       derived.read(({ bests }) => bests.runs.map(({ fastest }) => fastest)),

@@ -82,7 +82,7 @@ function apply(phone, model, { kind, pick, exercises, stamp, figures }) {
   };
   phone.time += 5 * 3_600_000;
   if (kind === 'finish') {
-    startWorkout(app, { templateId: null, exercises });
+    startWorkout(app, { templateId: null, templateName: null, exercises });
     model.records.push({ ...finishWorkout(app), exercises });
   } else if (kind === 'run') {
     save({

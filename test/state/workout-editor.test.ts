@@ -151,6 +151,7 @@ test('template targets are real values, and nothing starts ticked', () => {
     app,
     planFromTemplate({
       id: 't',
+      name: 'Legs',
       items: [
         {
           exerciseId: idOf('Squat'),
@@ -238,6 +239,7 @@ test('targets that a timed exercise has no field for are left behind', () => {
     app,
     planFromTemplate({
       id: 't',
+      name: 'Legs',
       items: [
         {
           exerciseId: idOf('Plank'),

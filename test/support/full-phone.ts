@@ -63,7 +63,7 @@ export function fullPhone() {
         workout(
           '2026-05-11',
           { 'Bench Press': [set(95, 5)], [sled.id]: [set(80, 10)] },
-          { templateId: 'template' }
+          { templateId: 'template', templateName: 'Legs' }
         )
       ],
       runs: [manualRun('2026-05-05', 5000, 1600)]

@@ -31,6 +31,7 @@ export function workout(when, sets, more = {}) {
     ...ref,
     endedAt: ref.startedAt + 3_600_000,
     templateId: null,
+    templateName: null,
     notes: '',
     exercises: Object.entries(sets).map(([name, rows]) => ({
       exerciseId: idOf(name),

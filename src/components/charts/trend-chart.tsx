@@ -93,7 +93,8 @@ const Series = memo(function Series({
           <Path
             {...stroke}
             path={linePath(positions)}
-            strokeWidth={crowded ? 1 : 2}
+            strokeWidth={crowded ? 0.75 : 2}
+            opacity={crowded ? 0.6 : 1}
             color={palette.accent}
           />
         </>

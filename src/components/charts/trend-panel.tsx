@@ -86,9 +86,7 @@ export function TrendPanel<Source>({
     `${format(value)} on ${formatDay(day)}`;
   const span = points.length > 1 ? `from ${dated(points[0])} to ` : '';
   const point = points[selected];
-  const detail = [formatDay(point.day), describe?.(point.source)]
-    .filter(Boolean)
-    .join(' · ');
+  const detail = describe?.(point.source);
   return (
     <>
       {rangeControl}
@@ -109,9 +107,14 @@ export function TrendPanel<Source>({
         onPress={() => onOpen(point.source)}
         className="min-h-12 flex-row items-center gap-2 rounded-md bg-inset px-3 py-1 active:opacity-60"
       >
-        <Text variant="small" className="flex-1">
-          {detail}
-        </Text>
+        <View className="flex-1">
+          <Text variant="label">{formatDay(point.day)}</Text>
+          {detail ? (
+            <Text variant="small" tone="quiet">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
         <Text variant="strong">{format(point.value)}</Text>
         <Icon glyph={ChevronRight} tone="quiet" size={18} />
       </Pressable>

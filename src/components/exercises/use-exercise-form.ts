@@ -1,11 +1,27 @@
 import { useState } from 'react';
 import { namesakeOf } from '@/domain/exercises/exercise-search';
-import type { Exercise } from '@/domain/exercises/exercise.types';
+import type {
+  Category,
+  Exercise,
+  MuscleId
+} from '@/domain/exercises/exercise.types';
 import { MAX_LENGTH } from '@/domain/limits';
 import { hasSets } from '@/state/exercise.actions';
 import { saveChange } from '@/state/saving';
 import { showProblem } from '@/state/toast.actions';
 import { useApp } from '../hooks/use-app';
+
+/** A new exercise's muscles follow its group until the user picks their own. */
+const USUAL_MUSCLES: Record<Category, MuscleId[]> = {
+  chest: ['chest'],
+  back: ['lats', 'upperBack'],
+  shoulders: ['frontDelts', 'sideDelts'],
+  arms: [],
+  legs: ['quads', 'glutes'],
+  core: ['abs'],
+  kettlebell: [],
+  conditioning: []
+};
 
 export interface ExerciseForm {
   exercise: Exercise;
@@ -26,7 +42,7 @@ export function useExerciseForm(start: Exercise | string): ExerciseForm {
           id: app.services.newId(),
           name: start.slice(0, MAX_LENGTH.name),
           category: 'chest',
-          primaryMuscles: [],
+          primaryMuscles: USUAL_MUSCLES.chest,
           secondaryMuscles: [],
           kind: 'weightReps',
           builtIn: false,
@@ -45,7 +61,12 @@ export function useExerciseForm(start: Exercise | string): ExerciseForm {
   return {
     exercise,
     change(fields) {
-      setExercise({ ...exercise, ...fields });
+      const untouched =
+        exercise.primaryMuscles === USUAL_MUSCLES[exercise.category];
+      const primaryMuscles = untouched
+        ? USUAL_MUSCLES[fields.category ?? exercise.category]
+        : exercise.primaryMuscles;
+      setExercise({ ...exercise, primaryMuscles, ...fields });
       if ('name' in fields) setNameError(undefined);
     },
     changed: JSON.stringify(exercise) !== JSON.stringify(initial),

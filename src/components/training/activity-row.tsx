@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { totalsOf } from '@/domain/lifting/workout-totals';
 import { runTitle } from '@/domain/running/run-labels';
 import { dayOf, refOf } from '@/domain/time/stamp';
-import { formatDay, formatDuration } from '@/domain/time/time-format';
+import { formatDay, formatMinutes } from '@/domain/time/time-format';
 import {
   formatDistance,
   formatPace,
@@ -55,7 +55,7 @@ export function ActivityRow({
       icon={Footprints}
       pressIcon={null}
       title={runTitle(activity)}
-      detail={`${date} · ${formatDuration(durationSec)}`}
+      detail={`${date} · ${formatMinutes(durationSec)}`}
       value={formatDistance(distanceM, distanceUnit)}
       valueDetail={formatPace(durationSec, distanceM, distanceUnit)}
       {...row}

@@ -1,6 +1,6 @@
 import * as DropdownMenu from '@rn-primitives/dropdown-menu';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOW } from '@/theme/palette';
@@ -72,9 +72,17 @@ export function Menu({
   triggerClassName = ICON_TARGET,
   children
 }: MenuProps): ReactNode {
+  const trigger = useRef<DropdownMenu.TriggerRef>(null);
   return (
     <DropdownMenu.Root onOpenChange={open => open && Keyboard.dismiss()}>
-      <DropdownMenu.Trigger asChild role="button" aria-label={label}>
+      <DropdownMenu.Trigger
+        asChild
+        ref={trigger}
+        role="button"
+        aria-label={label}
+        // In a browser, the menu opens by itself for a mouse but not for a finger.
+        onPress={() => Platform.OS === 'web' && trigger.current?.open()}
+      >
         <Pressable className={triggerClassName}>
           {children ?? <Icon glyph={Ellipsis} />}
         </Pressable>

@@ -1,6 +1,7 @@
 import { roundTo } from '@/lib/numbers';
 import { inRange, RANGES } from '../limits';
 import {
+  describeRange,
   numberText,
   parseDecimal,
   readNumber,
@@ -34,7 +35,10 @@ export function formatHeight(heightCm: number, unit: 'cm' | 'in'): string {
 
 export function describeHeightRange(unit: 'cm' | 'in'): string {
   const { min, max } = RANGES.heightCm;
-  return `${formatHeight(min, unit)} to ${formatHeight(max, unit)}`;
+  const feet = (cm: number): number => toShown(cm, 'in') / 12;
+  return unit === 'cm'
+    ? describeRange(CM_RULE)
+    : `${Math.ceil(feet(min))}–${Math.floor(feet(max))} ft`;
 }
 
 /** Untouched fields give the stored height, and blank ones give none. */

@@ -23,16 +23,21 @@ export function toDraftExercise(
 }
 
 /** What a workout starts with. Its values are real ones, and none is ticked. */
-export interface WorkoutPlan {
-  templateId: string | null;
-  exercises: WorkoutExercise[];
-}
+export type WorkoutPlan = Pick<
+  Workout,
+  'templateId' | 'templateName' | 'exercises'
+>;
 
-export const EMPTY_PLAN: WorkoutPlan = { templateId: null, exercises: [] };
+export const EMPTY_PLAN: WorkoutPlan = {
+  templateId: null,
+  templateName: null,
+  exercises: []
+};
 
-export function planFromTemplate({ id, items }: Template): WorkoutPlan {
+export function planFromTemplate({ id, name, items }: Template): WorkoutPlan {
   return {
     templateId: id,
+    templateName: name,
     exercises: items.map(item => ({
       exerciseId: item.exerciseId,
       sets: Array.from({ length: item.targetSets }, () => ({
@@ -46,10 +51,12 @@ export function planFromTemplate({ id, items }: Template): WorkoutPlan {
 
 export function planFromWorkout({
   templateId,
+  templateName,
   exercises
 }: Workout): WorkoutPlan {
   return {
     templateId,
+    templateName,
     exercises: exercises.map(({ exerciseId, sets }) => ({
       exerciseId,
       sets: sets.map(set => ({ ...set, done: false }))
@@ -66,6 +73,7 @@ export function newDraft(
     id: newId(),
     ...stamp,
     templateId: plan.templateId,
+    templateName: plan.templateName,
     notes: '',
     lastTickAt: null,
     exercises: plan.exercises.map(entry => toDraftExercise(entry, newId))
@@ -117,6 +125,7 @@ export function workoutOfDraft(draft: WorkoutDraft, endedAt: number): Workout {
     ...refOf(draft),
     endedAt,
     templateId: draft.templateId,
+    templateName: draft.templateName,
     notes: draft.notes,
     exercises: draft.exercises
       .map(({ exerciseId, sets }) => ({

@@ -18,6 +18,7 @@ export interface DraftExercise {
 /** A workout in the editor. */
 export interface WorkoutDraft extends RecordRef {
   templateId: string | null;
+  templateName: string | null;
   notes: string;
   lastTickAt: number | null;
   exercises: DraftExercise[];

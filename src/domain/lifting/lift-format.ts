@@ -3,7 +3,12 @@ import type { ExerciseKind } from '../exercises/exercise.types';
 import { formatDuration } from '../time/time-format';
 import { formatAmount, formatEstimate, formatLoad } from '../units/unit-format';
 import { toShown, toStored, type WeightUnit } from '../units/units';
-import { estimateOneRepMax, MAX_ESTIMATE_REPS, type Lift } from './estimate';
+import {
+  beats,
+  estimateOneRepMax,
+  MAX_ESTIMATE_REPS,
+  type Lift
+} from './estimate';
 import type { Metric } from './lift-bests';
 import type { SetValues } from './set-fields';
 import type { LiftSet } from './workout.types';
@@ -56,6 +61,7 @@ export function formatChange(
   to: number,
   unit: WeightUnit
 ): string {
+  if (!beats(to, from) && !beats(from, to)) return 'No change';
   const sign = to < from ? '−' : '+';
   const size = Math.abs(to - from);
   if (metric !== 'e1rm') return sign + formatMetric(metric, size, unit);

@@ -7,14 +7,14 @@ import {
   type LiftBests,
   type Metric
 } from './lift-bests';
-import { peaksOf } from './session';
+import { peaksOf, type Peaks } from './session';
 import type { LiftSet } from './workout.types';
 
 /** The set that a metric's value among these sets comes from. */
-export function holderOf<T extends LiftSet>(
+function holderOf<T extends LiftSet>(
   sets: readonly T[],
   metric: Metric,
-  peaks = peaksOf(sets)
+  peaks: Peaks
 ): T | undefined {
   const lift = LIFT_OF[metric](peaks);
   return sets.find(

@@ -17,6 +17,8 @@ export interface WorkoutExercise {
 export interface Workout extends RecordRef {
   endedAt: number;
   templateId: string | null;
+  /** As it was then, so that changing a template does not rewrite history. */
+  templateName: string | null;
   notes: string;
   exercises: WorkoutExercise[];
   /** Identifies the rows of another app's file that it came from. */

@@ -36,7 +36,7 @@ export function metresBetween(a: Fix, b: Fix): number {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 
-function isRunnable(metres: number, ms: number): boolean {
+export function isRunnable(metres: number, ms: number): boolean {
   return metres <= (MAX_SPEED_M_PER_S * ms) / 1000 + FLOAT_SLACK_M;
 }
 

@@ -45,7 +45,7 @@ export function formatDuration(seconds: number): string {
 
 /** A length of time to the minute: 45 min, 1 h 5 min, 2 h. */
 export function formatMinutes(seconds: number): string {
-  const total = Math.round(seconds / 60);
+  const total = seconds > 0 ? Math.max(1, Math.round(seconds / 60)) : 0;
   const hours = Math.floor(total / 60);
   if (hours === 0) return `${total} min`;
   return total % 60 === 0 ? `${hours} h` : `${hours} h ${total % 60} min`;

@@ -42,8 +42,9 @@ export function numberText(stored: number | null, rule: NumberRule): string {
 /** Such as "0–2204.62 lb", rounded inwards so that both ends are accepted. */
 export function describeRange({ range, unit }: NumberRule): string {
   if (!unit) return `${range.min}–${range.max}`;
-  const min = Math.ceil(toShown(range.min, unit) * 100) / 100;
-  const max = Math.floor(toShown(range.max, unit) * 100) / 100;
+  const scale = toShown(range.min, unit) >= 1 ? 1 : 100;
+  const min = Math.ceil(toShown(range.min, unit) * scale) / scale;
+  const max = Math.floor(toShown(range.max, unit) * scale) / scale;
   return `${min}–${max} ${unit}`;
 }
 

@@ -67,10 +67,17 @@ function nestLifting(
     exerciseId,
     sets: setsOf(id).map(({ workoutExerciseId, order, ...set }) => set)
   }));
-  const { templateId, notes, lastTickAt = null } = open;
+  const { templateId, templateName, notes, lastTickAt = null } = open;
   return {
     workouts,
-    draft: { ...refOf(open), templateId, notes, lastTickAt, exercises }
+    draft: {
+      ...refOf(open),
+      templateId,
+      templateName,
+      notes,
+      lastTickAt,
+      exercises
+    }
   };
 }
 

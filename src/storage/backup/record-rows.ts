@@ -23,12 +23,13 @@ const optionalIso = (instant: number | null): string | undefined =>
 export function workoutRow(
   workout: Workout | WorkoutDraft
 ): FileRow<'workouts'> {
-  const { id, utcOffsetMin, templateId, notes } = workout;
+  const { id, utcOffsetMin, templateId, templateName, notes } = workout;
   const shared = {
     id,
     startedAt: toIso(workout.startedAt),
     utcOffsetMin,
     templateId,
+    templateName,
     notes
   };
   if ('endedAt' in workout) {

@@ -28,5 +28,4 @@ export async function storeBackup(
   if (backup.draft) log.live.saveDraft(backup.draft);
   if (backup.run)
     log.live.saveRecording(backup.run.recording, backup.run.fixes);
-  
 }

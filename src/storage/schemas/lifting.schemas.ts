@@ -48,6 +48,7 @@ export const workoutSchema = z.object({
   ...refFields,
   endedAt: instant,
   templateId: id.nullable(),
+  templateName: name.nullable(),
   notes,
   exercises: z.array(z.object({ exerciseId: id, sets: z.array(setSchema) })),
   fingerprint
@@ -76,6 +77,7 @@ export const draftSetSchema = z.object({
 export const draftSchema = z.object({
   ...refFields,
   templateId: id.nullable(),
+  templateName: name.nullable(),
   notes,
   lastTickAt: instant.nullable(),
   exercises: z.array(

@@ -98,6 +98,7 @@ function emptyWorkout(
       ? Math.min(now, startedAt + Math.round(lengthSec * 1000))
       : startedAt,
     templateId: null,
+    templateName: null,
     notes: '',
     exercises: [],
     fingerprint: null

@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
+import { create } from 'zustand';
 import { TrendPanel } from '@/components/charts/trend-panel';
-import { RANGE_NAMES, useTrend } from '@/components/charts/use-trend';
+import { useTrend } from '@/components/charts/use-trend';
 import { AXES } from '@/components/charts/value-axes';
 import { useLog } from '@/components/hooks/use-log';
 import { Card } from '@/components/ui/card';
@@ -15,9 +16,13 @@ import {
   metricLabel
 } from '@/domain/lifting/lift-format';
 import { liftSeries } from '@/domain/lifting/lift-history';
+import { formatDay } from '@/domain/time/time-format';
 import { formatDistance } from '@/domain/units/unit-format';
 import { weeklyDistanceM } from '@/state/progress.queries';
 import type { LiftViewProps } from './lift-view.types';
+
+/** Stays as it is from one exercise to the next. */
+const useShowsRunning = create(() => false);
 
 export function LiftChart({
   exercise: { kind },
@@ -32,17 +37,19 @@ export function LiftChart({
     [metric, sessions]
   );
   const trend = useTrend(series);
-  const [withRunning, setWithRunning] = useState(false);
+  const withRunning = useShowsRunning();
   const [first, last] = [trend.points.at(0), trend.points.at(-1)];
   const weeks = useMemo(
     () =>
       withRunning && first && last
-        ? weeklyDistanceM(log, first.day, last.day)
+        ? weeklyDistanceM(log, first.day - 7, last.day + 7)
         : undefined,
     [first, last, log, withRunning]
   );
 
   const format = (value: number): string => formatMetric(metric, value, unit);
+  const distance = (metres: number): string =>
+    formatDistance(metres, log.settings().distanceUnit);
   const selectedDay = trend.points[trend.selected]?.day;
   const week = weeks?.find(({ monday }) => selectedDay < monday + 7);
   const spansDays = first && last && first !== last;
@@ -54,7 +61,7 @@ export function LiftChart({
           value={format(series[series.length - 1].value)}
         />
         <Stat
-          label={`Change, ${RANGE_NAMES[trend.range]}`}
+          label={spansDays ? `Since ${formatDay(first.day)}` : 'Change'}
           value={
             spansDays
               ? formatChange(metric, first.value, last.value, unit)
@@ -89,10 +96,10 @@ export function LiftChart({
           label="Show weekly running"
           detail={
             week &&
-            `${formatDistance(week.total, log.settings().distanceUnit)} in the selected week`
+            `Grey bars, up to ${distance(Math.max(...(weeks ?? []).map(({ total }) => total)))}. ${distance(week.total)} in the selected week.`
           }
           value={withRunning}
-          onChange={setWithRunning}
+          onChange={shown => useShowsRunning.setState(shown)}
         />
       )}
     </Card>

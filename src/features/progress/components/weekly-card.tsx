@@ -4,11 +4,13 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { WeekChart } from '@/components/charts/week-chart';
 import { useLog } from '@/components/hooks/use-log';
 import { useToday } from '@/components/hooks/use-now';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { View } from '@/components/ui/styled';
 import { Text } from '@/components/ui/text';
 import { dayFromIso, mondayOf } from '@/domain/time/day';
+import { dayOf } from '@/domain/time/stamp';
 import { formatDay } from '@/domain/time/time-format';
 import { formatDistance, formatVolume } from '@/domain/units/unit-format';
 import { sumOf } from '@/lib/numbers';
@@ -39,6 +41,12 @@ export function WeeklyCard({ of }: { of: 'workouts' | 'runs' }): ReactNode {
   const week =
     monday === thisWeek ? 'This week' : `Week of ${formatDay(monday)}`;
   const average = sumOf(weeks, each => each.total) / WEEKS;
+  const months = log[of].months();
+  const latestDay = Math.max(
+    0,
+    ...log[of].inMonth(months[months.length - 1]).map(dayOf)
+  );
+  const latestPage = Math.floor((thisWeek - mondayOf(latestDay)) / (WEEKS * 7));
 
   return (
     <Card>
@@ -61,7 +69,7 @@ export function WeeklyCard({ of }: { of: 'workouts' | 'runs' }): ReactNode {
         <IconButton
           label={`${title}, earlier`}
           icon={ChevronLeft}
-          disabled={from <= dayFromIso(log[of].months()[0])}
+          disabled={from <= dayFromIso(months[0])}
           onPress={() => setPagesBack(pagesBack + 1)}
         />
         <IconButton
@@ -71,13 +79,28 @@ export function WeeklyCard({ of }: { of: 'workouts' | 'runs' }): ReactNode {
           onPress={() => setPagesBack(pagesBack - 1)}
         />
       </View>
-      <WeekChart
-        summary={`${title} over ${WEEKS} weeks from ${formatDay(from)}: ${format(average)} a week on average`}
-        weeks={weeks}
-        unit={of === 'runs' ? distanceUnit : weightUnit}
-        selected={selected}
-        onSelect={setSelected}
-      />
+      {average === 0 ? (
+        <View className="gap-1 py-4">
+          <Text tone="quiet" className="text-center">
+            Nothing in these {WEEKS} weeks.
+          </Text>
+          {latestPage > pagesBack && (
+            <Button
+              variant="quiet"
+              label={`Go to your latest ${of}`}
+              onPress={() => setPagesBack(latestPage)}
+            />
+          )}
+        </View>
+      ) : (
+        <WeekChart
+          summary={`${title} over ${WEEKS} weeks from ${formatDay(from)}: ${format(average)} a week on average`}
+          weeks={weeks}
+          unit={of === 'runs' ? distanceUnit : weightUnit}
+          selected={selected}
+          onSelect={setSelected}
+        />
+      )}
     </Card>
   );
 }

@@ -37,15 +37,17 @@ export function ExerciseDetailScreen({
   const log = useLog();
   const menuFor = useExerciseMenu();
   const [chosen, setChosen] = useState<Metric>();
-  const exercise = log.exercises.get(route.params.exerciseId);
-  const { id, name, kind, category } = exercise;
-  const standing = standingFor(log, id);
+  const { exerciseId } = route.params;
+  const sessions = useMemo(() => log.sessions(exerciseId), [exerciseId, log]);
+  const exercise = log.exercises.get(exerciseId);
+  const { name, kind, category } = exercise;
+  const standing = standingFor(log, exerciseId);
   const marks = marksOf(standing, kind);
   const best = marks.find(({ metric }) => metric === chosen) ?? marks.at(0);
   const unit = log.settings().weightUnit;
   const onOpen = (workout: RecordRef): void =>
     navigation.navigate('WorkoutDetail', { workout: refOf(workout) });
-  const sessions = useMemo(() => log.sessions(id), [id, log]);
+
   const shared = { exercise, sessions, unit, onOpen };
   const status = exercise.deleted ? 'Deleted' : exercise.hidden && 'Hidden';
   const lift = best?.mark.lift;

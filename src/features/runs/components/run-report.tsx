@@ -99,7 +99,7 @@ export function RunReport({
         onUse={distanceM => update({ distanceM })}
       />
       {children}
-      <NotesSection notes={run.notes} />
+
       {track && (
         <RouteDrawing
           track={track}
@@ -121,6 +121,7 @@ export function RunReport({
         value={run.leftOutOfBests}
         onChange={leftOutOfBests => update({ leftOutOfBests })}
       />
+      <NotesSection notes={run.notes} />
       {track && measured && (
         <SplitTable track={track} durationSec={measured.durationSec} />
       )}

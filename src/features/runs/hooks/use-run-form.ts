@@ -10,6 +10,7 @@ import { useSettings } from '@/components/hooks/use-log';
 import { RANGES } from '@/domain/limits';
 import { stampOfManualRun } from '@/domain/running/manual-run';
 import type { Run } from '@/domain/running/run.types';
+import { isRunnable } from '@/domain/running/track';
 import type { Day } from '@/domain/time/day';
 import { dayOf } from '@/domain/time/stamp';
 import { durationText, readDuration } from '@/domain/units/duration-input';
@@ -53,9 +54,22 @@ export function useRunForm(run: Run | undefined): RunForm {
   const duration = useEntry(storedText, text => {
     if (text.trim() === '')
       return { error: 'Enter the time, like 2500 for 25:00' };
-    return run?.durationSec && text === storedText
-      ? { value: run.durationSec }
-      : readDuration(text, RANGES.manualRunSeconds);
+    const entered =
+      run?.durationSec && text === storedText
+        ? { value: run.durationSec }
+        : readDuration(text, RANGES.manualRunSeconds);
+    const edited =
+      entered.value !== run?.durationSec || distance.value !== storedM;
+    // Most likely 25 was meant as minutes, and would be a best for ever.
+    if (
+      !edited ||
+      !entered.value ||
+      isRunnable(distance.value ?? 0, entered.value * 1000)
+    )
+      return entered;
+    return {
+      error: `Nobody runs that in ${durationText(entered.value)}. For 25 minutes, type 2500.`
+    };
   });
 
   return {

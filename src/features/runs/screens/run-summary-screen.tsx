@@ -26,7 +26,15 @@ export function RunSummaryScreen({
   return (
     <Screen
       footer={
-        <Button grow label="Done" onPress={() => navigation.popTo('Tabs')} />
+        <>
+          <Button
+            grow
+            variant="secondary"
+            label="Edit"
+            onPress={() => navigation.navigate('ManualRun', route.params)}
+          />
+          <Button grow label="Done" onPress={() => navigation.popTo('Tabs')} />
+        </>
       }
     >
       <RunReport run={run} listsEfforts={bests.length === 0}>

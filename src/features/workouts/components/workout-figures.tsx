@@ -18,7 +18,7 @@ export function WorkoutFigures({ workout }: { workout: Workout }): ReactNode {
       <StatRow>
         <Stat
           label="Duration"
-          value={seconds > 0 ? formatMinutes(Math.max(60, seconds)) : '—'}
+          value={seconds > 0 ? formatMinutes(seconds) : '—'}
         />
         <Stat label="Sets" value={String(doneSets)} />
         <Stat label="Volume" value={formatVolume(volumeKg, weightUnit)} />

@@ -16,7 +16,6 @@ import { NotesSection, Subject } from '@/components/ui/subject';
 import { planFromWorkout } from '@/domain/lifting/draft';
 import { dayOf, minuteOf, refOf } from '@/domain/time/stamp';
 import { formatDay, formatTimeOfDay } from '@/domain/time/time-format';
-import { templateNameOf } from '@/state/naming.queries';
 import { deleteActivity } from '@/state/history.actions';
 import { LoggedExercises } from '../components/logged-exercises';
 import { WorkoutFigures } from '../components/workout-figures';
@@ -54,7 +53,7 @@ export function WorkoutDetailScreen({
         name={formatDay(dayOf(workout), 'full')}
         detail={[
           `Started at ${formatTimeOfDay(minuteOf(workout))}`,
-          templateNameOf(log, workout)
+          workout.templateName
         ]
           .filter(Boolean)
           .join(' · ')}

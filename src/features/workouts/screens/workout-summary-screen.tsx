@@ -19,7 +19,15 @@ export function WorkoutSummaryScreen({
   return (
     <Screen
       footer={
-        <Button grow label="Done" onPress={() => navigation.popTo('Tabs')} />
+        <>
+          <Button
+            grow
+            variant="secondary"
+            label="Edit"
+            onPress={() => navigation.navigate('EditWorkout', route.params)}
+          />
+          <Button grow label="Done" onPress={() => navigation.popTo('Tabs')} />
+        </>
       }
     >
       <Subject name="Workout saved" detail={formatStamp(workout)} />
