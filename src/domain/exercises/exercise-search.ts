@@ -1,9 +1,21 @@
 import { cachedPerObject } from '@/lib/collections';
 import { compareText } from '@/lib/text';
 import { matcherFor, wordsOf } from '@/lib/text-search';
+import { listMuscles } from './exercise-labels';
 import type { Exercise } from './exercise.types';
+import { namesOf } from './names/built-in-names';
+import { nameWords } from './names/name-words';
 
 const keyOf = cachedPerObject(({ name }: Exercise) => wordsOf(name).join(' '));
+
+const aliasesOf = cachedPerObject((exercise: Exercise) =>
+  namesOf(exercise).map(name => nameWords(name).key.split(' '))
+);
+
+/** A letter or two is the start of a name, and not yet a word of its own. */
+const MIN_ALIAS_LENGTH = 3;
+/** Puts what is found by a muscle or another name after the rest. */
+const INDIRECT_RANK = 1e6;
 
 export function compareNames(a: Exercise, b: Exercise): number {
   return compareText(keyOf(a), keyOf(b));
@@ -16,16 +28,34 @@ export function searchExercises(
   recentIds: readonly string[]
 ): Exercise[] {
   const matches = matcherFor(query);
+  const meant =
+    query.length < MIN_ALIAS_LENGTH ? [] : nameWords(query).key.split(' ');
+  const goesBy = (exercise: Exercise): boolean =>
+    meant.length > 0 &&
+    aliasesOf(exercise).some(words =>
+      meant.every(
+        part => part !== '' && words.some(word => word.startsWith(part))
+      )
+    );
   const wanted = wordsOf(query);
   const rankOf = (exercise: Exercise): number => {
     const words = keyOf(exercise).split(' ');
     if (words.join('') === wanted.join('')) return -2;
-    if (words.every(word => wanted.includes(word))) return -1;
+    if (
+      meant.length > 0 &&
+      aliasesOf(exercise).some(alias => alias.join() === meant.join())
+    )
+      return -1;
     const recency = recentIds.indexOf(exercise.id);
-    return recency >= 0 ? recency : recentIds.length + words.length;
+    const rank = recency >= 0 ? recency : recentIds.length + words.length;
+    return matches(exercise.name) ? rank : rank + INDIRECT_RANK;
   };
   return exercises
-    .filter(({ name }) => matches(name))
+    .filter(
+      exercise =>
+        matches(`${exercise.name} ${listMuscles(exercise.primaryMuscles)}`) ||
+        goesBy(exercise)
+    )
     .map(exercise => ({ exercise, rank: rankOf(exercise) }))
     .sort((a, b) => a.rank - b.rank || compareNames(a.exercise, b.exercise))
     .map(({ exercise }) => exercise);

@@ -1,3 +1,4 @@
+import { shorten } from '@/lib/plain-text';
 import { peaksOf } from '../lifting/session';
 import type { Workout } from '../lifting/workout.types';
 import { MAX_LENGTH, RANGES } from '../limits';
@@ -28,13 +29,9 @@ export function copyOfTemplate(
   now: number,
   newId: () => string
 ): Template {
-  // Half of a surrogate pair may be left where the name is shortened.
-  const stem = template.name
-    .slice(0, MAX_LENGTH.name - COPY.length)
-    .replace(/[\ud800-\udbff]$/, '');
   return {
     id: newId(),
-    name: stem.trimEnd() + COPY,
+    name: shorten(template.name, MAX_LENGTH.name - COPY.length) + COPY,
     items: template.items.map(item => ({ ...item, id: newId() })),
     createdAt: now,
     updatedAt: now

@@ -27,3 +27,22 @@ test('a name is taken in any case, but not by the exercise itself', () => {
     namesakeOf(BUILT_IN_EXERCISES, idOf('Bench Press'), 'Bench Press')
   ).toBeUndefined();
 });
+
+test.each([
+  ['squats', 'Squat'],
+  ['back squat', 'Squat'],
+  ['dips', 'Dip'],
+  ['pull ups', 'Pull-Up'],
+  ['barbell bench', 'Bench Press'],
+  ['db curl', 'Dumbbell Curl'],
+  ['rdl', 'Romanian Deadlift'],
+  ['ohp', 'Overhead Press']
+])('%p finds %s first', (query, name) => {
+  expect(search(query)[0]).toBe(name);
+});
+
+test('a muscle finds its exercises, and nonsense finds none', () => {
+  expect(search('abs')).toContain('Plank');
+  expect(search('bicep curls')).toContain('Dumbbell Curl');
+  expect(search('zzz')).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { quoted } from '../text';
+import { quoted } from '@/lib/plain-text';
 
 /** A cell that cannot be read. Its message continues "Row 12 has …". */
 export class CellError extends Error {

@@ -1,6 +1,6 @@
 import { Refusal } from '@/lib/refusal';
 import type { LiftingApp } from '../source.types';
-import { plainWords } from '../text';
+import { plainWords } from '@/lib/plain-text';
 import {
   COLUMN_NAMES,
   FIELDS,

@@ -1,5 +1,5 @@
 import { foldText } from '@/lib/text-search';
-import { memoised } from '../text';
+import { memoised } from '@/lib/plain-text';
 import { MONTH_NAMES } from './month-names.data';
 
 /** Each month's spellings. */

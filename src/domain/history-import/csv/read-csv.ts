@@ -4,7 +4,7 @@ import { forEachPaced, stageOf, type Pacer } from '@/lib/pacer';
 import { Refusal } from '@/lib/refusal';
 import { ROWS_PER_STEP } from '../pacing';
 import type { CsvSource, ImportContext } from '../source.types';
-import { memoised, oneLine } from '../text';
+import { memoised, oneLine } from '@/lib/plain-text';
 import { CellError } from './cell-error';
 import { dateReader } from './date-cells';
 import { AMOUNTS } from './layout';

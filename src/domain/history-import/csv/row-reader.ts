@@ -1,6 +1,6 @@
 import { isRunning } from '../names/activity-words';
 import type { SourceRow } from '../source.types';
-import { memoised, oneLine, plainWords, textKey } from '../text';
+import { memoised, oneLine, plainWords, textKey } from '@/lib/plain-text';
 import { CellError } from './cell-error';
 import { readClockLength } from './duration-cells';
 import type { Layout } from './layout';

@@ -6,7 +6,7 @@ import {
   type Stamp
 } from '@/domain/time/stamp';
 import type { ImportContext, Session } from '../source.types';
-import { oneLine, plainWords } from '../text';
+import { oneLine, plainWords } from '@/lib/plain-text';
 import type { WallTime } from './date-cells';
 import { readClockLength, readWordedLength } from './duration-cells';
 import type { Layout } from './layout';

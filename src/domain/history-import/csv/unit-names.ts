@@ -1,5 +1,5 @@
 import type { DistanceUnit, WeightUnit } from '@/domain/units/units';
-import { memoised, plainWords } from '../text';
+import { memoised, plainWords } from '@/lib/plain-text';
 import { CellError } from './cell-error';
 
 /** A file's distance unit, as so many to one of ours. */

@@ -1,7 +1,7 @@
 import { RANGES } from '@/domain/limits';
 import { toShown } from '@/domain/units/units';
 import type { SourceRow } from '../source.types';
-import { memoised } from '../text';
+import { memoised } from '@/lib/plain-text';
 import type { Layout } from './layout';
 import { readNumberCell, type DecimalMark } from './number-cells';
 import { unitReader, weightUnitNamed } from './unit-names';

@@ -2,7 +2,7 @@ import { SaxesParser } from 'saxes';
 import type { Fix } from '@/domain/running/run.types';
 import type { Pacer } from '@/lib/pacer';
 import { Refusal } from '@/lib/refusal';
-import { quoted } from '../text';
+import { quoted } from '@/lib/plain-text';
 import { pointReader, type PointText } from './point-reader';
 
 const PIECE_CHARS = 16_000;

@@ -1,7 +1,7 @@
 import type { Fix } from '@/domain/running/run.types';
 import { DAY_MS, existingDay, HOUR_MS, MINUTE_MS } from '@/domain/time/day';
 import { Refusal } from '@/lib/refusal';
-import { memoised, quoted } from '../text';
+import { memoised, quoted } from '@/lib/plain-text';
 import { readUtcOffset } from '../utc-offset';
 
 export interface PointText {

@@ -4,7 +4,7 @@ import type { Fix, Pause } from '@/domain/running/run.types';
 import { Refusal } from '@/lib/refusal';
 import { isRunning } from '../names/activity-words';
 import type { ImportContext, TrackSource } from '../source.types';
-import { quoted, shorten } from '../text';
+import { quoted, shorten } from '@/lib/plain-text';
 import type { Track } from './parse-tracks';
 import { sportOf } from './track-sport';
 

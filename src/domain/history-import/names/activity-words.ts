@@ -1,5 +1,5 @@
 import { foldText } from '@/lib/text-search';
-import { plainWords } from '../text';
+import { plainWords } from '@/lib/plain-text';
 
 /**
  * A test for any of some whole words, or for any of some parts of words in

@@ -5,8 +5,8 @@ import type {
   MuscleId
 } from '@/domain/exercises/exercise.types';
 import { isAssisted } from '../names/activity-words';
-import { nearestBuiltIn } from '../names/built-in-names';
-import { nameWords } from '../names/name-words';
+import { nearestBuiltIn } from '@/domain/exercises/names/built-in-names';
+import { nameWords } from '@/domain/exercises/names/name-words';
 import type { ImportContext } from '../source.types';
 
 /** What the sets under one name are like. */

@@ -1,10 +1,10 @@
 import type { Exercise } from '@/domain/exercises/exercise.types';
 import { MAX_LENGTH } from '@/domain/limits';
 import { forEachPaced, stageOf, type Pacer } from '@/lib/pacer';
-import { sameBuiltIn } from '../names/built-in-names';
+import { sameBuiltIn } from '@/domain/exercises/names/built-in-names';
 import { ROWS_PER_STEP } from '../pacing';
 import type { SourceRow } from '../source.types';
-import { digest, shorten, textKey } from '../text';
+import { digest, shorten, textKey } from '@/lib/plain-text';
 import { customExercise, type Usage } from './custom-exercise';
 import type { ExerciseMatch } from './plan.types';
 import type { Planning } from './planning';

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@/domain/time/day';
 import { groupBy } from '@/lib/collections';
 import { roundTo, sumOf } from '@/lib/numbers';
 import type { Session, SourceRow, TrackSource } from '../source.types';
-import { digest } from '../text';
+import { digest } from '@/lib/plain-text';
 
 /**
  * What a record was in the other app's file. It depends on nothing that the

@@ -3,7 +3,7 @@ import { toStored } from '@/domain/units/units';
 import { forEachPaced, type Pacer } from '@/lib/pacer';
 import { isTreadmill } from '../names/activity-words';
 import { ROWS_PER_STEP } from '../pacing';
-import { memoised } from '../text';
+import { memoised } from '@/lib/plain-text';
 import type { Findings } from './findings.types';
 import { writeFingerprint } from './fingerprint';
 import type { PlannedRun } from './plan.types';

@@ -3,7 +3,7 @@ import { inRange, RANGES } from '@/domain/limits';
 import { toStored } from '@/domain/units/units';
 import { isAssisted } from '../names/activity-words';
 import type { SourceRow } from '../source.types';
-import { memoised } from '../text';
+import { memoised } from '@/lib/plain-text';
 import type { Origin } from './findings.types';
 import type { OmissionKind } from './omissions';
 import type { ExerciseMatch } from './plan.types';

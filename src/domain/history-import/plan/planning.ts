@@ -1,6 +1,6 @@
 import { MAX_LENGTH } from '@/domain/limits';
 import type { ImportContext } from '../source.types';
-import { shorten } from '../text';
+import { shorten } from '@/lib/plain-text';
 import type { Omissions } from './omissions';
 import type { ImportChoices } from './plan.types';
 import type { Questions } from './questions';

@@ -1,4 +1,4 @@
-import { sameBuiltIn } from '@/domain/history-import/names/built-in-names';
+import { sameBuiltIn } from '@/domain/exercises/names/built-in-names';
 import { fixture, strong } from '../../../fixtures/history/history-files';
 import { planFiles } from '../plan-files';
 

@@ -1,5 +1,5 @@
 import { foldText } from '@/lib/text-search';
-import { plainWords } from '../text';
+import { plainWords } from '@/lib/plain-text';
 import { TRANSLATIONS } from './translations.data';
 
 const EQUIPMENT = new Set(

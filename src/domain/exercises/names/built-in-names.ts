@@ -35,7 +35,8 @@ function knownNames(): Map<string, KnownName> {
   ));
 }
 
-function namesOf({ name, kind }: Exercise): string[] {
+/** Every name that an exercise goes by. */
+export function namesOf({ name, kind }: Exercise): string[] {
   const prefixes =
     kind === 'bodyweightReps'
       ? name.startsWith('Assisted')

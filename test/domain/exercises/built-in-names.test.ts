@@ -2,11 +2,11 @@ import { BUILT_IN_EXERCISES } from '@/domain/exercises/built-in-exercises';
 import {
   nearestBuiltIn,
   sameBuiltIn
-} from '@/domain/history-import/names/built-in-names';
+} from '@/domain/exercises/names/built-in-names';
 import {
   OTHER_NAMES,
   UNSPOKEN_EQUIPMENT
-} from '@/domain/history-import/names/other-names.data';
+} from '@/domain/exercises/names/other-names.data';
 
 test('every listed name leads to its own exercise and no other', () => {
   const pairs = [
