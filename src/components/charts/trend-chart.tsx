@@ -30,6 +30,8 @@ interface SeriesProps {
 const MAX_DOTTED = 45;
 /** With more than this, lines and dots are drawn finer. */
 const MAX_BOLD = 200;
+/** Bars keep to the bottom of the chart, so that nobody reads them off its axis. */
+const BAR_SHARE = 0.33;
 
 // Skia draws in a tree of its own, which React's contexts do not reach.
 const Series = memo(function Series({
@@ -56,7 +58,8 @@ const Series = memo(function Series({
   const crowded = points.length > MAX_BOLD;
   const tallest = Math.max(1, ...(weeks ?? []).map(({ total }) => total));
   const barTop = (total: number): number =>
-    bounds.bottom - (total / tallest) * (bounds.bottom - bounds.top) * 0.55;
+    bounds.bottom -
+    (total / tallest) * (bounds.bottom - bounds.top) * BAR_SHARE;
   const stroke = {
     style: 'stroke',
     strokeCap: 'round',

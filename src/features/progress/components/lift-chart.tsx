@@ -16,13 +16,29 @@ import {
   metricLabel
 } from '@/domain/lifting/lift-format';
 import { liftSeries } from '@/domain/lifting/lift-history';
+import { mondayOf, type Day } from '@/domain/time/day';
 import { formatDay } from '@/domain/time/time-format';
+import type { WeekTotal } from '@/domain/time/weeks';
 import { formatDistance } from '@/domain/units/unit-format';
+import type { DistanceUnit } from '@/domain/units/units';
 import { weeklyDistanceM } from '@/state/progress.queries';
 import type { LiftViewProps } from './lift-view.types';
 
 /** Stays as it is from one exercise to the next. */
 const useShowsRunning = create(() => false);
+
+function describeWeeks(
+  weeks: WeekTotal[],
+  selected: Day,
+  unit: DistanceUnit
+): string {
+  const most = Math.max(...weeks.map(({ total }) => total));
+  const chosen =
+    weeks.find(({ monday }) => monday === mondayOf(selected))?.total ?? 0;
+  return most === 0
+    ? 'No runs in this range.'
+    : `${formatDistance(chosen, unit)} in the selected week. The tallest bar is ${formatDistance(most, unit)}.`;
+}
 
 export function LiftChart({
   exercise: { kind },
@@ -48,10 +64,6 @@ export function LiftChart({
   );
 
   const format = (value: number): string => formatMetric(metric, value, unit);
-  const distance = (metres: number): string =>
-    formatDistance(metres, log.settings().distanceUnit);
-  const selectedDay = trend.points[trend.selected]?.day;
-  const week = weeks?.find(({ monday }) => selectedDay < monday + 7);
   const spansDays = first && last && first !== last;
   return (
     <Card>
@@ -95,8 +107,12 @@ export function LiftChart({
         <SwitchRow
           label="Show weekly running"
           detail={
-            week &&
-            `Grey bars, up to ${distance(Math.max(...(weeks ?? []).map(({ total }) => total)))}. ${distance(week.total)} in the selected week.`
+            weeks &&
+            describeWeeks(
+              weeks,
+              trend.points[trend.selected].day,
+              log.settings().distanceUnit
+            )
           }
           value={withRunning}
           onChange={shown => useShowsRunning.setState(shown)}
