@@ -69,6 +69,8 @@ export type Area = 'live' | 'records' | `routes-${string}`;
 export interface Put {
   key: string;
   value: unknown;
+  /** Its JSON, where the caller has a quicker way to it. */
+  text?: string;
 }
 
 export function keyOf(type: KeyType, part = ''): string {
@@ -84,7 +86,8 @@ export function put<Type extends KeyType>(
 }
 
 export function typeOf(key: string): KeyType {
-  return key.split(':', 1)[0] as KeyType;
+  const end = key.indexOf(':');
+  return (end < 0 ? key : key.slice(0, end)) as KeyType;
 }
 
 /** Damage can strike a key's name as well as its value. */
@@ -97,8 +100,8 @@ export function isWellFormed(key: string): boolean {
 
 /** A route's part is `year:runId`. */
 export function areaOf(key: string): Area {
-  const [type, year] = key.split(':', 2);
-  if (type === 'route') return `routes-${year}`;
+  const type = typeOf(key);
+  if (type === 'route') return `routes-${key.split(':')[1]}`;
   return type === 'draft' || type === 'recording' || type === 'fixes'
     ? 'live'
     : 'records';

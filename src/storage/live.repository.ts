@@ -1,13 +1,19 @@
-import type { WorkoutDraft } from '@/domain/lifting/draft.types';
+import type { DraftExercise, WorkoutDraft } from '@/domain/lifting/draft.types';
 import { packFixes, unpackFixes } from '@/domain/running/fix-packing';
 import type { Recording } from '@/domain/running/recording.types';
 import type { Fix } from '@/domain/running/run.types';
 import type { RecordRef } from '@/domain/time/stamp';
+import { cachedPerObject } from '@/lib/collections';
 import { put, type Put, type Stored } from './keys';
 import type { Vault } from './vault';
 
 /** Keeps a chunk under 2 KB even if every fix is a long jump. */
 const FIXES_PER_CHUNK = 50;
+
+/** A tick changes one exercise, so only that one is serialised again. */
+const entryJson = cachedPerObject((entry: DraftExercise) =>
+  JSON.stringify(entry)
+);
 
 /**
  * The workout and the run in progress. Their keys carry their ids, so that a
@@ -25,7 +31,9 @@ export class LiveRepository {
   }
 
   saveDraft(draft: WorkoutDraft): void {
-    this.vault.commit([put('draft', draft.id, draft)]);
+    const rest = JSON.stringify({ ...draft, exercises: undefined }).slice(1);
+    const text = `{"exercises":[${draft.exercises.map(entryJson).join()}],${rest}`;
+    this.vault.commit([{ ...put('draft', draft.id, draft), text }]);
   }
 
   /** Fixes can outlive a recording whose own key was damaged. */

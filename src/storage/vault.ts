@@ -21,9 +21,9 @@ export interface VaultOptions {
   onRepair: () => void;
 }
 
-const toWrite = ({ key, value }: Put): Write => [
+const toWrite = ({ key, value, text }: Put): Write => [
   key,
-  value === undefined ? null : JSON.stringify(value)
+  value === undefined ? null : (text ?? JSON.stringify(value))
 ];
 
 /**
@@ -84,7 +84,9 @@ export class Vault {
   /** Either saves every value, or throws and saves none. */
   commit(puts: Put[]): void {
     for (const { key, value } of puts) {
-      if (value === undefined || isDerived(key)) continue;
+      // What is live is checked when it becomes a record, not on every tick.
+      if (value === undefined || areaOf(key) === 'live' || isDerived(key))
+        continue;
       if (!isValid(typeOf(key), value)) throw new Error(`Not valid: ${key}`);
     }
     this.journal.commit(puts.map(toWrite));

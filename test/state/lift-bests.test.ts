@@ -77,7 +77,7 @@ test('a day with 100 × 5, 110 × 1 and 60 × 12 is one point, 116.7 from 100 ×
     set(200, 3, false)
   ]);
   expect(liftSeries(app.log.sessions(BENCH), 'e1rm')).toMatchObject([
-    { value: expect.closeTo(116.67), source: { estimate: [100, 5] } }
+    { value: expect.closeTo(116.67), source: { weightKg: 100, reps: 5 } }
   ]);
   expect(bests()).toEqual({ e1rm: '116.7 kg', maxWeight: '110 kg' });
 });
@@ -208,4 +208,22 @@ test('a deleted custom exercise that was never used is gone altogether', () => {
   app.log.change({ save: { exercises: [sled] } });
   deleteExercise(app, sled);
   expect(app.log.exercises.all().filter(({ builtIn }) => !builtIn)).toEqual([]);
+});
+
+test('the series marks record days, and holds the best through a deload', () => {
+  [100, 110, 80, 110, 115].forEach((kg, i) =>
+    logSets(`2026-05-0${i + 1}`, [set(kg, 1)])
+  );
+  logSets('2026-05-03T20:00:00Z', [set(90, 1)]);
+  expect(
+    liftSeries(app.log.sessions(BENCH), 'e1rm').map(
+      ({ value, best, record }) => [value, best, record]
+    )
+  ).toEqual([
+    [100, 100, true],
+    [110, 110, true],
+    [90, 110, false],
+    [110, 110, false],
+    [115, 115, true]
+  ]);
 });

@@ -5,6 +5,7 @@ import {
 } from '@/domain/lifting/draft';
 import { recordSets } from '@/domain/lifting/live-bests';
 import { totalsOf } from '@/domain/lifting/workout-totals';
+import { itemsOfWorkout } from '@/domain/templates/templates';
 import { HOUR_MS } from '@/domain/time/day';
 import { finishWorkout, liveEditor, startWorkout } from '@/state/draft.actions';
 import { standingFor } from '@/state/lifting.queries';
@@ -289,4 +290,15 @@ describe('Finish', () => {
     phone.time += idle;
     expect(finishWorkout(app).endedAt).toBe(NOW + length);
   });
+});
+
+test('a template made from a workout aims at its best sets', () => {
+  const past = workout('2026-06-01', {
+    Squat: [set(60, 10), set(100, 5), set(120, 1, false)],
+    Plank: [hold(60)]
+  });
+  expect(itemsOfWorkout(past, phone.services.newId)).toMatchObject([
+    { targetSets: 3, targetReps: 5, targetWeightKg: 100 },
+    { targetSets: 1, targetReps: null, targetWeightKg: null }
+  ]);
 });

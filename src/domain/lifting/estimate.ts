@@ -27,5 +27,8 @@ export function predictWeight(estimateKg: number, reps: number): number {
 
 /** Compares at hundredths, so that float noise is a tie and never a best. */
 export function beats(value: number, holder: number): boolean {
-  return value > holder && roundTo(value, 2) > roundTo(holder, 2);
+  return (
+    value > holder &&
+    (value - holder > 0.02 || roundTo(value, 2) > roundTo(holder, 2))
+  );
 }

@@ -2,7 +2,13 @@ import { entriesOf } from '@/lib/collections';
 import type { ExerciseKind } from '../exercises/exercise.types';
 import { compareRefs, refOf, type RecordRef } from '../time/stamp';
 import { beats, estimateOneRepMax, type Lift } from './estimate';
-import type { Peaks, Session } from './session';
+import {
+  heaviestIn,
+  mostRepsIn,
+  topLiftsOf,
+  type Peaks,
+  type Session
+} from './session';
 
 export type Metric = 'e1rm' | 'maxWeight' | 'mostReps' | 'longestHold';
 
@@ -15,17 +21,17 @@ export const METRICS_BY_KIND: Record<ExerciseKind, readonly Metric[]> = {
 
 /** Each metric's value in kg, reps or seconds, or 0 where there is none. */
 export const VALUE_OF: Record<Metric, (peaks: Peaks) => number> = {
-  e1rm: ({ estimate }) =>
-    (estimate && estimateOneRepMax(estimate[0], estimate[1])) ?? 0,
-  maxWeight: ({ top }) => (top.length > 0 ? top[0][0] : 0),
-  mostReps: ({ top }) => (top.length > 0 ? top[top.length - 1][1] : 0),
+  e1rm: peaks => estimateOneRepMax(peaks.weightKg, peaks.reps) ?? 0,
+  maxWeight: ({ top }) => heaviestIn(top),
+  mostReps: ({ top }) => mostRepsIn(top),
   longestHold: ({ holdSec }) => holdSec
 };
 
+/** The set behind each metric, where it has a value. */
 export const LIFT_OF: Record<Metric, (peaks: Peaks) => Lift | null> = {
-  e1rm: ({ estimate }) => estimate,
-  maxWeight: ({ top }) => top[0],
-  mostReps: ({ top }) => top[top.length - 1],
+  e1rm: ({ weightKg, reps }) => [weightKg, reps],
+  maxWeight: peaks => topLiftsOf(peaks).at(0) ?? null,
+  mostReps: peaks => topLiftsOf(peaks).at(-1) ?? null,
   longestHold: () => null
 };
 

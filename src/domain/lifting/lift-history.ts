@@ -8,7 +8,7 @@ import {
   type Mark,
   type Metric
 } from './lift-bests';
-import type { Session } from './session';
+import { topLiftsOf, type Session } from './session';
 
 // Everything here takes one exercise's sessions, oldest first.
 
@@ -39,7 +39,7 @@ interface DatedLift {
 export function bestSetOf(sessions: readonly Session[]): DatedLift | null {
   let best: DatedLift | null = null;
   for (const workout of sessions) {
-    const lift = workout.top[0];
+    const [lift] = topLiftsOf(workout);
     if (!lift) continue;
     const better =
       !best ||
@@ -54,7 +54,7 @@ export function bestSetOf(sessions: readonly Session[]): DatedLift | null {
 export function repMaxesOf(sessions: readonly Session[]): (DatedLift | null)[] {
   const maxes = Array<DatedLift | null>(MAX_ESTIMATE_REPS).fill(null);
   for (const workout of sessions) {
-    for (const lift of workout.top) {
+    for (const lift of topLiftsOf(workout)) {
       // The weights only rise towards fewer reps, so the first miss ends it.
       let row = Math.min(lift[1], MAX_ESTIMATE_REPS) - 1;
       while (row >= 0 && beats(lift[0], maxes[row]?.lift[0] ?? 0))

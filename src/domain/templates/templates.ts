@@ -1,5 +1,5 @@
 import { shorten } from '@/lib/plain-text';
-import { peaksOf } from '../lifting/session';
+import { peaksOf, topLiftsOf } from '../lifting/session';
 import type { Workout } from '../lifting/workout.types';
 import { MAX_LENGTH, RANGES } from '../limits';
 import type { Template, TemplateItem } from './template.types';
@@ -13,7 +13,7 @@ export function itemsOfWorkout(
 ): TemplateItem[] {
   const { min, max } = RANGES.targetSets;
   return workout.exercises.map(({ exerciseId, sets }) => {
-    const [weightKg, reps] = peaksOf(sets).top[0] ?? [];
+    const [weightKg, reps] = topLiftsOf(peaksOf(sets))[0] ?? [];
     return {
       id: newId(),
       exerciseId,

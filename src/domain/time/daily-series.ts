@@ -21,29 +21,30 @@ export function dailySeries<Source extends Stamp>(
   beats: (value: number, holder: number) => boolean
 ): DayPoint<Source>[] {
   const points: DayPoint<Source>[] = [];
+  let last: DayPoint<Source> | undefined;
+  /** The best before the last point's day, or 0. */
+  let before = 0;
   for (let i = 0; i < sources.length; i++) {
     const source = sources[i];
     const value = valueOf(source);
     if (value === 0) continue;
-    const point = {
-      day: dayOf(source),
-      value,
-      best: value,
-      record: true,
-      source
-    };
-    // After a flight westwards, a later session can fall on an earlier day.
-    let at = points.length;
-    while (at > 0 && points[at - 1].day >= point.day) at--;
-    if (at === points.length) points.push(point);
-    else if (points[at].day !== point.day) points.splice(at, 0, point);
-    else if (beats(value, points[at].value)) points[at] = point;
-  }
-  for (let i = 1; i < points.length; i++) {
-    const point = points[i];
-    const { best } = points[i - 1];
-    point.record = beats(point.value, best);
-    if (!point.record) point.best = best;
+    const day = dayOf(source);
+    if (last && day <= last.day) {
+      // After a flight westwards, a later session can fall on an earlier day.
+      if (day < last.day)
+        return dailySeries(
+          [...sources].sort((a, b) => dayOf(a) - dayOf(b)),
+          valueOf,
+          beats
+        );
+      if (!beats(value, last.value)) continue;
+      points.pop();
+    } else if (last) {
+      before = last.best;
+    }
+    const record = before === 0 || beats(value, before);
+    last = { day, value, best: record ? value : before, record, source };
+    points.push(last);
   }
   return points;
 }

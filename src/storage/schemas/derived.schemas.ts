@@ -11,11 +11,15 @@ export const yearFields = { year: z.int(), count };
 
 const lift = z.tuple([amount, amount]);
 
+/** Read by the thousand, and made from records whose ranges were checked. */
 export const sessionSchema = z.object({
-  ...refFields,
-  estimate: lift.nullable(),
-  top: z.array(lift),
-  holdSec: amount
+  id: z.string(),
+  startedAt: z.number(),
+  utcOffsetMin: z.number(),
+  weightKg: z.number(),
+  reps: z.number(),
+  top: z.string(),
+  holdSec: z.number()
 }) satisfies z.ZodType<Session>;
 
 export const effortSchema = z.object({
