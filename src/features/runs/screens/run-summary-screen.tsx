@@ -3,7 +3,7 @@ import { useLog } from '@/components/hooks/use-log';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { DeletedRecord } from '@/components/training/deleted-record';
 import { NewBests } from '@/components/training/new-bests';
-import { Button } from '@/components/ui/button';
+import { SummaryFooter } from '@/components/training/summary-footer';
 import { Screen } from '@/components/ui/screen';
 import { secondsAhead } from '@/domain/running/efforts';
 import { describeEffort, DISTANCE_LABELS } from '@/domain/running/run-labels';
@@ -26,15 +26,9 @@ export function RunSummaryScreen({
   return (
     <Screen
       footer={
-        <>
-          <Button
-            grow
-            variant="secondary"
-            label="Edit"
-            onPress={() => navigation.navigate('ManualRun', route.params)}
-          />
-          <Button grow label="Done" onPress={() => navigation.popTo('Tabs')} />
-        </>
+        <SummaryFooter
+          onEdit={() => navigation.navigate('ManualRun', route.params)}
+        />
       }
     >
       <RunReport run={run} listsEfforts={bests.length === 0}>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useLog } from '@/components/hooks/use-log';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { DeletedRecord } from '@/components/training/deleted-record';
-import { Button } from '@/components/ui/button';
+import { SummaryFooter } from '@/components/training/summary-footer';
 import { Screen } from '@/components/ui/screen';
 import { NotesSection, Subject } from '@/components/ui/subject';
 import { formatStamp } from '@/domain/time/time-format';
@@ -19,15 +19,9 @@ export function WorkoutSummaryScreen({
   return (
     <Screen
       footer={
-        <>
-          <Button
-            grow
-            variant="secondary"
-            label="Edit"
-            onPress={() => navigation.navigate('EditWorkout', route.params)}
-          />
-          <Button grow label="Done" onPress={() => navigation.popTo('Tabs')} />
-        </>
+        <SummaryFooter
+          onEdit={() => navigation.navigate('EditWorkout', route.params)}
+        />
       }
     >
       <Subject name="Workout saved" detail={formatStamp(workout)} />
