@@ -10,7 +10,7 @@ import {
   type Metric
 } from '@/domain/lifting/lift-bests';
 import { recordSets } from '@/domain/lifting/live-bests';
-import { doneSetsOf } from '@/domain/lifting/session';
+import { doneSetsOf, exerciseIdsOf } from '@/domain/lifting/session';
 import type { LiftSet, Workout } from '@/domain/lifting/workout.types';
 import { compareRefs, type RecordRef } from '@/domain/time/stamp';
 import type { LogView } from './app.types';
@@ -95,8 +95,7 @@ interface NewLiftBest {
 
 /** The bests that a workout holds, each with the best without it. */
 export function bestsHeldBy(log: LogView, workout: Workout): NewLiftBest[] {
-  const exerciseIds = new Set(workout.exercises.map(entry => entry.exerciseId));
-  return [...exerciseIds].flatMap(exerciseId => {
+  return exerciseIdsOf(workout.exercises).flatMap(exerciseId => {
     const exercise = log.exercises.get(exerciseId);
     const standing = standingFor(log, exerciseId);
     let without: LiftBests | undefined;
@@ -118,7 +117,7 @@ export function recordSetsOf(
   workout: Workout
 ): Set<LiftSet | undefined> {
   return new Set(
-    workout.exercises.flatMap(({ exerciseId }) => {
+    exerciseIdsOf(workout.exercises).flatMap(exerciseId => {
       const earlier = log
         .rivalsOf(exerciseId, workout)
         .filter(session => compareRefs(session, workout) < 0);

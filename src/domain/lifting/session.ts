@@ -72,6 +72,13 @@ export function peaksOf(sets: readonly LiftSet[]): Peaks {
 
 const isDone = (set: LiftSet): boolean => set.done;
 
+/** Each exercise once, in the order in which it first appears. */
+export function exerciseIdsOf(
+  entries: readonly { exerciseId: string }[]
+): string[] {
+  return [...new Set(entries.map(({ exerciseId }) => exerciseId))];
+}
+
 /** An exercise's done sets, merged where it appears more than once. */
 export function doneSetsOf(
   exercises: readonly WorkoutExercise[],

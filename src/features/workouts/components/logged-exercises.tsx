@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useLog } from '@/components/hooks/use-log';
 import { useNavigator } from '@/components/navigation/use-navigator';
 import { SetGroup } from '@/components/training/set-group';
@@ -9,8 +9,8 @@ import { recordSetsOf } from '@/state/lifting.queries';
 export function LoggedExercises({ workout }: { workout: Workout }): ReactNode {
   const log = useLog();
   const navigation = useNavigator();
+  const records = useMemo(() => recordSetsOf(log, workout), [log, workout]);
   if (workout.exercises.length === 0) return null;
-  const records = recordSetsOf(log, workout);
   return (
     <Section title="Exercises">
       {workout.exercises.map(({ exerciseId, sets }, index) => {

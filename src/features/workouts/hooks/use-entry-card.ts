@@ -10,8 +10,8 @@ import { recordSets, repsToBeat } from '@/domain/lifting/live-bests';
 import { peaksOf } from '@/domain/lifting/session';
 import {
   filledIn,
-  NO_VALUES,
   placeholdersOf,
+  valuesFor,
   type SetValues
 } from '@/domain/lifting/set-fields';
 import type { RecordRef } from '@/domain/time/stamp';
@@ -59,7 +59,7 @@ export function useEntryCard(
   const allSets = appearances.flatMap(appearance => appearance.sets);
   const records = recordSets(allSets, exercise.kind, bests);
   const rows = placeholdersOf(sets, previous).map((placeholders, i) => ({
-    ...filledIn(placeholders, NO_VALUES),
+    ...valuesFor(exercise.kind, placeholders),
     set: sets[i],
     number: i + 1,
     previous: previous[i]
